@@ -40,7 +40,13 @@ module.exports = [
       'no-void': ['error', {allowAsStatement: true}],
     },
   },
-  {files: ['**/*.{js,mjs}'], languageOptions: {globals: globals.node}},
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: {
+      globals: globals.node,
+      parserOptions: {requireConfigFile: false},
+    },
+  },
   {files: TESTS, rules: {'@typescript-eslint/no-require-imports': 'off'}},
   {
     files: ['domain/**/*.ts', 'app/*.{ts,tsx}', 'app/src/**/*.{ts,tsx}'],
