@@ -1,0 +1,42 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {IsoWeek} from '@workout-partner/domain';
+
+export type RouteParams = {
+  SignIn: undefined;
+  Starting: undefined;
+  Onboarding: undefined;
+  DuoSetup: undefined;
+  Tabs: NavigatorScreenParams<RouteParams> | undefined;
+  HomeTab: NavigatorScreenParams<RouteParams> | undefined;
+  FeedTab: NavigatorScreenParams<RouteParams> | undefined;
+  TrophiesTab: NavigatorScreenParams<RouteParams> | undefined;
+  SettingsTab: NavigatorScreenParams<RouteParams> | undefined;
+  Home: undefined;
+  Feed: {sessionId?: string} | undefined;
+  Trophies: undefined;
+  Settings: undefined;
+  LogSession: undefined;
+  PhotoViewer: {photoKey: string; thumbHash?: string | null; label: string};
+  ForfeitSetup: undefined;
+  WeekSummary: {isoWeek: IsoWeek; duoId?: string};
+  Paywall: undefined;
+  Reward: undefined;
+  Places: undefined;
+  PastDuos: undefined;
+};
+
+export type Route = keyof RouteParams;
+
+export type ScreenProps<Name extends Route> = NativeStackScreenProps<
+  RouteParams,
+  Name
+>;
+
+/** The tab that each tab's first screen sits in. */
+export const TAB_OF: Partial<Record<Route, Route>> = {
+  Home: 'HomeTab',
+  Feed: 'FeedTab',
+  Trophies: 'TrophiesTab',
+  Settings: 'SettingsTab',
+};
