@@ -1,6 +1,6 @@
 import {PHOTO, Refusal} from '@workout-partner/domain';
 import {convertPhoto} from './convert';
-import {acceptedFormat} from './format';
+import {acceptedFormat, checkPngEnds} from './format';
 import {inspectJpeg} from './jpeg';
 
 export interface CleanPhoto {
@@ -20,6 +20,8 @@ export const cleanPhoto = async (bytes: Buffer): Promise<CleanPhoto> => {
     if (uprightRgb && Math.max(width, height) <= PHOTO.maxEdge) {
       return {jpeg: strip(), width, height};
     }
+  } else if (format === 'PNG') {
+    checkPngEnds(bytes);
   }
   return convertPhoto(bytes, format);
 };

@@ -46,3 +46,12 @@ export const brokenPhoto = (format: PhotoFormat, cause?: unknown): Refusal =>
   new Refusal('not_a_photo', `The ${format} file is cut off or damaged`, {
     cause,
   });
+
+const PNG_END = Buffer.from('0000000049454e44ae426082', 'hex');
+
+/** The decoder stops at the last row of pixels, so it misses a cut in what follows. */
+export const checkPngEnds = (bytes: Buffer): void => {
+  if (bytes.lastIndexOf(PNG_END) === -1) {
+    throw brokenPhoto('PNG');
+  }
+};

@@ -107,7 +107,10 @@ interface InspectedJpeg {
   strip(): Buffer;
 }
 
-/** Reads a JPEG's structure without decoding it, and refuses one that is cut off or broken. */
+/**
+ * Reads a JPEG's structure without decoding it, and refuses one that is cut off or broken.
+ * Only decoding could tell a file that was cut within its last run of data and given a new end marker.
+ */
 export const inspectJpeg = (bytes: Buffer): InspectedJpeg => {
   const segments = readSegments(bytes);
   const frame = readPicture(segments);

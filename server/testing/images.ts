@@ -15,7 +15,7 @@ export const QUADRANT_COLOURS = [
   [220, 200, 60],
 ];
 
-/** Text that `withLocation` and `locatedJpeg` put in metadata, and that no stored photo may hold. */
+/** Text that these images carry in their metadata, and that no stored photo may hold. */
 export const SECRET = 'SECRET-HOME-ADDRESS';
 
 const draw = (
@@ -163,4 +163,56 @@ export const detailedJpeg = ({
   })
     .jpeg({quality: 80})
     .toBuffer();
+};
+
+const markerAt = (jpeg: Buffer, marker: number) =>
+  jpeg.indexOf(Buffer.from([0xff, marker]));
+
+/** The same JPEG with another size in its header. */
+export const claimingSize = (jpeg: Buffer, width: number, height: number) => {
+  const copy = Buffer.from(jpeg);
+  copy.writeUInt16BE(height, markerAt(jpeg, 0xc0) + 5);
+  copy.writeUInt16BE(width, markerAt(jpeg, 0xc0) + 7);
+  return copy;
+};
+
+/**
+ * Laid out as an iPhone's JPEGs are: JFIF, big-endian EXIF with orientation 1, a Photoshop block,
+ * Display P3 and restart markers. sharp writes no restarts, so each row of blocks is encoded alone.
+ */
+export const iphoneLikeJpeg = async () => {
+  const [width, height, rowHeight] = [96, 192, 16];
+  const picture = await quadrants({width, height}).png().toBuffer();
+  const rows = await Promise.all(
+    Array.from({length: height / rowHeight}, (_, row) =>
+      sharp(picture)
+        .extract({left: 0, top: row * rowHeight, width, height: rowHeight})
+        .withIccProfile('p3')
+        .jpeg({optimiseCoding: false})
+        .toBuffer(),
+    ),
+  );
+  const scanAt = rows[0].lastIndexOf(Buffer.from([0xff, 0xda]));
+  const dataAt = scanAt + 14;
+  const hex = (digits: string) => Buffer.from(digits, 'hex');
+  const orientationOne = '4d4d002a00000008000101120003000000010001000000000000';
+  return Buffer.concat([
+    hex('ffd8'),
+    jpegSegment(0xe0, 'JFIF\0\x01\x01\0\0\x48\0\x48\0\0'),
+    jpegSegment(
+      0xe1,
+      `Exif\0\0${hex(orientationOne).toString('latin1')}${SECRET}`,
+    ),
+    jpegSegment(0xed, 'Photoshop 3.0\x008BIM\x04\x04\0\0\0\0\0\0'),
+    claimingSize(rows[0], width, height).subarray(2, scanAt),
+    jpegSegment(0xdd, Buffer.from([0, width / 16])),
+    rows[0].subarray(scanAt, dataAt),
+    ...rows.flatMap((row, index) => [
+      row.subarray(dataAt, -2),
+      Buffer.from([
+        0xff,
+        index === rows.length - 1 ? 0xd9 : 0xd0 + (index % 8),
+      ]),
+    ]),
+  ]);
 };
