@@ -1,10 +1,12 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {existsSync} from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+export const readJson = path => JSON.parse(readFileSync(path, 'utf8'));
 
 export const isRoot = process.getuid?.() === 0;
 
@@ -30,8 +32,8 @@ export const giveUp = message => {
   process.exit(1);
 };
 
-export const run = async (command, env) => {
-  if (!(await succeeds(command, env))) {
+export const run = async command => {
+  if (!(await succeeds(command))) {
     giveUp(`Failed: ${command.join(' ')}`);
   }
 };

@@ -1,0 +1,3 @@
+import {buildWhatIsStale} from './dist.mjs';
+
+await buildWhatIsStale();
