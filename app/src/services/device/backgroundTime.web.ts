@@ -1,0 +1,4 @@
+import type {BackgroundTime} from './backgroundTime.types';
+
+// A hidden tab keeps running by itself.
+export const backgroundTime: BackgroundTime = {hold: work => work()};

@@ -1,0 +1,1 @@
+export {localBilling as billingService} from './localBilling';

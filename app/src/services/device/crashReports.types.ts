@@ -1,0 +1,3 @@
+export interface CrashReports {
+  record(error: unknown): void;
+}

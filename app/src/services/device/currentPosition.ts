@@ -1,0 +1,5 @@
+import Geolocation from 'react-native-geolocation-service';
+import {locate} from './locate';
+import type {CurrentPosition} from './locationAccess.types';
+
+export const currentPosition: CurrentPosition = () => locate(Geolocation);
