@@ -23,3 +23,6 @@ export {Txt} from './Txt';
 export {Screen, useScreenPadding} from './Screen';
 export type {IconName} from './Icon';
 export type {Tile} from './TileGrid';
+export {ErrorBoundary} from './ErrorBoundary';
+export {AvatarField} from './AvatarField';
+export {LinkRow} from './LinkRow';
