@@ -36,16 +36,18 @@ export const ChoiceSheet = <Value extends string>({
 }: ChoiceSheetProps<Value>) => {
   const styles = useStyles();
   const sheet = useRef<ComponentRef<typeof RBSheet>>(null);
+  const isOpen = useRef(false);
   const {height} = useWindowDimensions();
   const {bottom} = useSafeAreaInsets();
   const rows = choices.length + (children ? 4 : 2);
 
   useEffect(() => {
     if (visible) {
-      const opened = sheet.current;
-      opened?.open();
-      return () => opened?.close();
+      sheet.current?.open();
+    } else if (isOpen.current) {
+      sheet.current?.close();
     }
+    isOpen.current = visible;
   }, [visible]);
 
   return (
@@ -54,7 +56,10 @@ export const ChoiceSheet = <Value extends string>({
       draggable
       closeOnPressBack
       height={Math.min(rows * sizes.control + bottom, height * SHARE_OF_SCREEN)}
-      onClose={onClose}
+      onClose={() => {
+        isOpen.current = false;
+        onClose();
+      }}
       customStyles={{container: styles.sheet}}>
       <View style={styles.top}>
         <Txt role="heading" variant="heading" style={styles.grow}>

@@ -2,6 +2,7 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext, useState} from 'react';
 import type {ReactNode} from 'react';
 import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
+import type {ScrollViewProps} from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -55,7 +56,7 @@ export const Screen = ({
     }
   };
 
-  const scrolling = {
+  const scrolling: ScrollViewProps = {
     children,
     contentContainerStyle: [styles.cards, padding],
     keyboardShouldPersistTaps: 'handled',
@@ -68,7 +69,7 @@ export const Screen = ({
         progressViewOffset={radius.header}
       />
     ),
-  } as const;
+  };
 
   return (
     <View style={styles.fill}>

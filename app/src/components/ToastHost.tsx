@@ -3,7 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type {ToastConfig} from 'react-native-toast-message';
 import type {Colour} from '../utils/colours';
-import {radius, sizes, space} from '../utils/sizes';
+import {sizes, space} from '../utils/sizes';
 import {themedStyles, usePalette} from '../utils/theme';
 import type {ToastKind} from '../utils/toast';
 import {Txt} from './Txt';
@@ -52,7 +52,7 @@ const useStyles = themedStyles(palette =>
       marginHorizontal: space.xl,
       padding: space.lg,
       borderLeftWidth: space.sm,
-      borderRadius: radius.tile,
+      borderRadius: space.sm,
       backgroundColor: palette.well,
       boxShadow: '0 6px 20px rgba(0, 0, 0, 0.35)',
     },

@@ -41,7 +41,7 @@ export const sizes = {
   bigIcon: scaled(36),
   avatar: scaled(40),
   bigAvatar: scaled(88),
-  ring: scaled(108, 1),
+  ring: scaled(102, 1.3),
   /** How far the tab bar's rounded top reaches over a screen. */
   tabOverlap: scaled(36),
 };
