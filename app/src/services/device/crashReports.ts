@@ -3,7 +3,6 @@ import {getCrashlytics, recordError} from '@react-native-firebase/crashlytics';
 import type {CrashReports} from './crashReports.types';
 
 // Without GoogleService-Info.plist there is no Firebase app, and Crashlytics would throw.
-// With one, getting the instance also hooks uncaught errors and rejections.
 const crashlytics = getApps().length > 0 ? getCrashlytics() : null;
 
 export const crashReports: CrashReports = {

@@ -1,0 +1,21 @@
+import {emitNative, fakeNativeModules, settled} from './testing/nativeModules';
+
+it('reports changes, and probes no server to do so', async () => {
+  const wifi = {type: 'wifi', isConnected: true};
+  global.fetch = jest.fn();
+  fakeNativeModules({
+    RNCNetInfo: {configure() {}, getCurrentState: async () => wifi},
+  });
+  const listener = jest.fn();
+  require('./connectivity').connectivity.onChange(listener);
+  await settled();
+
+  emitNative('netInfo.networkStatusDidChange', {
+    type: 'none',
+    isConnected: false,
+  });
+  expect(listener).toHaveBeenLastCalledWith(false);
+  emitNative('netInfo.networkStatusDidChange', wifi);
+  expect(listener).toHaveBeenLastCalledWith(true);
+  expect(fetch).not.toHaveBeenCalled();
+});
