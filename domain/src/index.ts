@@ -1,4 +1,5 @@
 export * from './calendar';
+export * from './characters';
 export * from './duoCode';
 export * from './forfeits';
 export * from './limits';

@@ -34,8 +34,13 @@ export const TROPHIES: Record<TrophyKind, {title: string; criteria: string}> = {
 const earned = (tests: Partial<Record<TrophyKind, boolean>>): TrophyKind[] =>
   TROPHY_KINDS.filter(kind => tests[kind]);
 
+export const DAYS_FOR_LAST_TROPHY = 50;
+
 export const trophiesForDays = (daysTrained: number): TrophyKind[] =>
-  earned({first_session: daysTrained >= 1, sessions_50: daysTrained >= 50});
+  earned({
+    first_session: daysTrained >= 1,
+    sessions_50: daysTrained >= DAYS_FOR_LAST_TROPHY,
+  });
 
 interface ClosedWeek {
   goal: number;

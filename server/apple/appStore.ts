@@ -21,7 +21,7 @@ export interface VerifiedPurchase {
 }
 
 export interface AppStore {
-  readTransaction(jws: string): Promise<VerifiedPurchase>;
+  readTransaction(jws: string, senderId?: string): Promise<VerifiedPurchase>;
   /** Null for a genuine notification about none of our subscriptions, such as a test. */
   readNotification(signedPayload: string): Promise<VerifiedPurchase | null>;
 }

@@ -1,0 +1,88 @@
+import {toIso} from '@workout-partner/domain';
+import type {AccountDeleted} from '@workout-partner/domain';
+import {endTokens} from '../auth/tokens';
+import type {Context} from '../context';
+import {transact} from '../db/transact';
+import type {Write} from '../db/transact';
+import {duosOf} from '../duos/duos';
+import {lockMember} from '../duos/lock';
+import {dissolve} from '../duos/pairing';
+import {BLANK_PROFILE, updateUser} from './users';
+
+// A session stays as a bare count, and a forfeit as the fact that one was owed.
+const BARE_SESSION = {
+  sport: 'Session',
+  caption: null,
+  photoKey: null,
+  photoWidth: null,
+  photoHeight: null,
+  thumbHash: null,
+};
+const BARE_FORFEIT = {text: '(removed)'};
+
+const eraseContent = async (write: Write, userId: string): Promise<void> => {
+  const {db} = write;
+  const duoIds = duosOf(db, userId).select('id');
+  const photos = await db
+    .selectFrom('sessions')
+    .select('photoKey')
+    .where('userId', '=', userId)
+    .execute();
+  photos.forEach(({photoKey}) => write.discardedPhotos.push(photoKey));
+
+  await db
+    .updateTable('duos')
+    .set({rewardText: null})
+    .where('id', 'in', duoIds)
+    .execute();
+  await db
+    .updateTable('sessions')
+    .set(BARE_SESSION)
+    .where('userId', '=', userId)
+    .execute();
+  await db
+    .updateTable('forfeits')
+    .set(BARE_FORFEIT)
+    .where('duoId', 'in', duoIds)
+    .where('proposedBy', '=', userId)
+    .execute();
+  await db
+    .deleteFrom('messages')
+    .where('duoId', 'in', duoIds)
+    .where('userId', '=', userId)
+    .execute();
+  for (const table of ['reactions', 'places', 'trophies'] as const) {
+    await db.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+  // Frees the purchase, so that a new account can restore it.
+  await db
+    .deleteFrom('subscriptions')
+    .where('payerUserId', '=', userId)
+    .execute();
+};
+
+export const eraseAccount = async (
+  context: Context,
+  userId: string,
+): Promise<AccountDeleted> => {
+  const refreshToken = await transact(context, async write => {
+    const {user, change} = await lockMember(write, userId);
+    if (change) {
+      await dissolve(change);
+    }
+    await eraseContent(write, userId);
+    await endTokens(write, userId, null);
+    write.discardedPhotos.push(user.avatarKey);
+    await updateUser(write.db, userId, {
+      ...BLANK_PROFILE,
+      appleSub: null,
+      appleRefreshToken: null,
+      deletedAt: toIso(write.now),
+    });
+    return user.appleRefreshToken;
+  });
+  await context.database.scrub();
+  return {
+    appleRevoked: !!refreshToken && (await context.signIn.revoke(refreshToken)),
+  };
+};

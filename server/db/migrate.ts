@@ -1,0 +1,17 @@
+import {Migrator} from 'kysely';
+import type {Db} from './database';
+import {firstRelease} from './migrations/001-first-release';
+
+/** A released migration is never edited: add the next one here. */
+const MIGRATIONS = {'001-first-release': firstRelease};
+
+export const migrate = async (db: Db): Promise<void> => {
+  const migrator = new Migrator({
+    db,
+    provider: {getMigrations: async () => MIGRATIONS},
+  });
+  const {error} = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+};

@@ -1,0 +1,111 @@
+import {Refusal} from '@workout-partner/domain';
+import {supersedes} from '../apple/appStore';
+import type {VerifiedPurchase} from '../apple/appStore';
+import type {Db} from '../db/database';
+import {flag} from '../db/tables';
+import type {SubscriptionRow} from '../db/tables';
+import type {Write} from '../db/transact';
+import {lockMember} from '../duos/lock';
+import {scheduleDuo} from '../weeks/schedule';
+import {refreshPro} from './status';
+
+const findStored = (db: Db, {originalTransactionId}: VerifiedPurchase) =>
+  db
+    .selectFrom('subscriptions')
+    .selectAll()
+    .where('originalTransactionId', '=', originalTransactionId)
+    .executeTakeFirst();
+
+const isNews = (
+  purchase: VerifiedPurchase,
+  stored: SubscriptionRow | undefined,
+): boolean =>
+  !stored ||
+  supersedes(purchase, {
+    ...stored,
+    fromNotification: !!stored.fromNotification,
+  });
+
+/** Whoever made the latest purchase pays. If that account is gone, the purchase stays where it is, or is free to claim. */
+const payerOf = async (
+  db: Db,
+  purchase: VerifiedPurchase,
+  stored: SubscriptionRow | undefined,
+): Promise<string | undefined> => {
+  const buyer =
+    purchase.buyerId && isNews(purchase, stored)
+      ? await db
+          .selectFrom('users')
+          .select('id')
+          .where('id', '=', purchase.buyerId)
+          .where('deletedAt', 'is', null)
+          .executeTakeFirst()
+      : undefined;
+  return buyer?.id ?? stored?.payerUserId;
+};
+
+/** Stores a purchase that `senderId` presented, or that Apple reported when it is null. */
+export const recordPurchase = async (
+  write: Write,
+  purchase: VerifiedPurchase,
+  senderId: string | null,
+): Promise<SubscriptionRow | undefined> => {
+  const {db} = write;
+  const seen = await findStored(db, purchase);
+  const payerUserId = (await payerOf(db, purchase, seen)) ?? senderId;
+  if (senderId && payerUserId !== senderId) {
+    throw new Refusal('purchase_taken');
+  }
+  if (!payerUserId) {
+    return undefined;
+  }
+
+  // The former payer's duo too: one purchase never unlocks two.
+  const locked = [];
+  for (const userId of [
+    ...new Set([payerUserId, seen?.payerUserId ?? payerUserId]),
+  ].sort()) {
+    locked.push(await lockMember(write, userId));
+  }
+  const stored = await findStored(db, purchase);
+  if (stored?.payerUserId !== seen?.payerUserId) {
+    return recordPurchase(write, purchase, senderId);
+  }
+  if (!isNews(purchase, stored)) {
+    return stored;
+  }
+
+  const {
+    originalTransactionId,
+    productId,
+    state,
+    expiresAt,
+    purchasedAt,
+    signedAt,
+  } = purchase;
+  const row = {
+    originalTransactionId,
+    payerUserId,
+    productId,
+    state,
+    expiresAt,
+    purchasedAt,
+    signedAt,
+    fromNotification: flag(purchase.fromNotification),
+  };
+  await (
+    stored
+      ? db
+          .updateTable('subscriptions')
+          .set(row)
+          .where('originalTransactionId', '=', originalTransactionId)
+      : db.insertInto('subscriptions').values(row)
+  ).execute();
+  for (const {change} of locked) {
+    if (change) {
+      await refreshPro(change);
+      await scheduleDuo(change);
+    }
+  }
+  return row;
+};

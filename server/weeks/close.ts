@@ -1,0 +1,140 @@
+import {
+  addWeeks,
+  countedDays,
+  forfeitAtStake,
+  nextWeeksGoal,
+  streakAfter,
+  trophiesForWeek,
+} from '@workout-partner/domain';
+import type {IsoWeek} from '@workout-partner/domain';
+import {updateUser} from '../account/users';
+import {emit, updateDuo} from '../duos/change';
+import type {DuoChange} from '../duos/change';
+import {usersOf} from '../duos/duos';
+import {forfeitsWith} from '../forfeits/forfeits';
+import {recordVerdict} from '../sessions/verdict';
+import {award} from '../trophies/award';
+import {ringsOf, sessionsOfWeek} from './progress';
+import {readClosedWeek, resultsOf} from './records';
+
+/** Derives a closed week's results, the streak and its trophies from its sessions. Harmless to repeat. */
+const deriveResults = async (
+  change: DuoChange,
+  isoWeek: IsoWeek,
+): Promise<void> => {
+  const {db, duo} = change;
+  const week = await readClosedWeek(db, duo.id, isoWeek);
+  const sessions = await sessionsOfWeek(db, duo, isoWeek)
+    .select(['userId', 'day', 'status', 'cameraMode', 'validatedBy'])
+    .execute();
+  const results = (await resultsOf(db, duo.id, isoWeek)).map(result => {
+    const own = sessions.filter(session => session.userId === result.userId);
+    return {
+      ...result,
+      done: countedDays(own).length,
+      honourSessions: own.filter(session => session.cameraMode === 'none'),
+    };
+  });
+  const streak = streakAfter(
+    {streakWeeks: week.streakBefore, bestStreak: week.bestBefore},
+    results,
+  );
+  await updateDuo(change, streak);
+  for (const result of results) {
+    await db
+      .updateTable('weekResults')
+      .set({done: result.done})
+      .where(row => row.and({duoId: duo.id, isoWeek, userId: result.userId}))
+      .execute();
+    if (!result.deletedAt) {
+      await award(
+        change,
+        result.userId,
+        trophiesForWeek({...result, ...streak}),
+        isoWeek,
+      );
+    }
+  }
+  emit(change, {type: 'week.changed', isoWeek});
+};
+
+/** Call after a session of `isoWeek` has changed. An open week has no results yet, and a settled one stands. */
+export const recountWeek = async (
+  change: DuoChange,
+  isoWeek: IsoWeek,
+): Promise<void> => {
+  if (isoWeek === change.duo.unsettledWeek) {
+    await deriveResults(change, isoWeek);
+  }
+};
+
+export const closeWeek = async (
+  change: DuoChange,
+  isoWeek: IsoWeek,
+): Promise<void> => {
+  const {db, duo} = change;
+  const users = await usersOf(db, duo);
+  const forfeit = forfeitAtStake(
+    await forfeitsWith(db, duo.id, 'agreed'),
+    isoWeek,
+  );
+  await db
+    .insertInto('weeks')
+    .values({
+      duoId: duo.id,
+      isoWeek,
+      forfeitId: forfeit?.id,
+      streakBefore: duo.streakWeeks,
+      bestBefore: duo.bestStreak,
+    })
+    .execute();
+  await db
+    .insertInto('weekResults')
+    .values(
+      users.map(user => ({
+        duoId: duo.id,
+        isoWeek,
+        userId: user.id,
+        goal: user.weeklyGoal,
+        done: 0,
+        forfeitDone: 0,
+      })),
+    )
+    .execute();
+  for (const {id, weeklyGoal: goal, pendingGoal} of users.filter(
+    user => user.pendingGoal !== null,
+  )) {
+    await updateUser(db, id, {
+      weeklyGoal: nextWeeksGoal({goal, pendingGoal}),
+      pendingGoal: null,
+    });
+  }
+  await updateDuo(change, {
+    openWeek: addWeeks(isoWeek, 1),
+    lastClosedWeek: isoWeek,
+    unsettledWeek: isoWeek,
+  });
+  await deriveResults(change, isoWeek);
+};
+
+/** Counts the honour sessions that the partner left untouched, and makes the week final. */
+export const settleWeek = async (
+  change: DuoChange,
+  isoWeek: IsoWeek,
+): Promise<void> => {
+  const untouched = await sessionsOfWeek(change.db, change.duo, isoWeek)
+    .selectAll()
+    .where('status', '=', 'awaiting_validation')
+    .orderBy('position')
+    .execute();
+  for (const row of untouched) {
+    const session = await recordVerdict(change, row, 'counted', null);
+    emit(change, {
+      type: 'session.validated',
+      session,
+      ...(await ringsOf(change)),
+    });
+  }
+  await deriveResults(change, isoWeek);
+  await updateDuo(change, {unsettledWeek: null});
+};
