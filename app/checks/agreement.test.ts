@@ -1,6 +1,7 @@
 import {readdirSync} from 'node:fs';
 import {basename, dirname, join, relative} from 'node:path';
 import {pushPayloadSchema} from '@workout-partner/domain/wire';
+import {LOOPBACK, portFlag} from '../../server/commands/flags';
 import {name as rootComponent} from '../app.json';
 import {
   captures,
@@ -140,6 +141,13 @@ describe('the app', () => {
       .filter(file => file.endsWith('.ttf'))
       .map(file => basename(file));
     expect(distinct(app.info.UIAppFonts)).toEqual(distinct(fonts));
+  });
+
+  it('looks for the server where `npm start` listens, in a debug build only', () => {
+    expect(target('WorkoutPartner', 'Debug').info.ServerAddress).toBe(
+      `http://${LOOPBACK}:${portFlag.parse(undefined)}`,
+    );
+    expect(app.info.ServerAddress).toMatch(/^https:\/\/\w/);
   });
 
   it('reads the keys that the server puts in a push', () => {

@@ -6,6 +6,7 @@ export const connectivity: Connectivity = {
     const stops = ['online', 'offline'].map(name =>
       onWindowEvent(name, () => listener(navigator.onLine)),
     );
+    listener(navigator.onLine);
     return () => stops.forEach(stop => stop());
   },
 };
