@@ -1,0 +1,29 @@
+import {Refusal} from '@workout-partner/domain';
+import {engine} from '../core/store';
+import type {UserServices} from '../core/userServices';
+import {useAppSelector} from './useStore';
+
+const current = () => {
+  const user = engine.user();
+  if (!user) {
+    throw new Refusal('unauthorized');
+  }
+  return user.outbox.actions;
+};
+
+const actions: UserServices['outbox']['actions'] = {
+  logSession: async session => current().logSession(session),
+  sendMessage: async text => current().sendMessage(text),
+  react: async (sessionId, emoji) => current().react(sessionId, emoji),
+  deleteSession: async id => current().deleteSession(id),
+  discard: async id => current().discard(id),
+  retry: id => current().retry(id),
+};
+
+/** For a row, which must not be drawn again whenever the queue changes. */
+export const useOutboxActions = () => actions;
+
+export const useOutbox = () => ({
+  items: useAppSelector(state => state.outbox.items),
+  ...actions,
+});

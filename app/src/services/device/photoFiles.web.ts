@@ -1,0 +1,56 @@
+import {createStore, del, get, keys, set} from 'idb-keyval';
+import type {PhotoFiles} from './photoFiles.types';
+import {previewPhone} from './previewPhone.web';
+import {serverAddress} from './serverAddress';
+
+const DOWNLOAD_DEADLINE_MS = 30_000;
+
+const folder = createStore(`${previewPhone}:photos`, 'files');
+const addresses = new Map<string, string>();
+
+const addressOf = (name: string, blob: Blob) => {
+  const address = addresses.get(name) ?? URL.createObjectURL(blob);
+  addresses.set(name, address);
+  return address;
+};
+
+const write = async (name: string, response: Response) => {
+  const blob = await response.blob();
+  await set(name, blob, folder);
+  addressOf(name, blob);
+};
+
+export const photoFiles: PhotoFiles = {
+  list: () => keys<string>(folder),
+
+  async locate(name) {
+    const known = addresses.get(name);
+    if (known) {
+      return known;
+    }
+    const blob = await get<Blob>(name, folder);
+    return blob ? addressOf(name, blob) : null;
+  },
+
+  copyIn: async (name, sourceUri) => write(name, await fetch(sourceUri)),
+
+  async download(name, path, token) {
+    const response = await fetch(serverAddress + path, {
+      headers: {Authorization: `Bearer ${token}`},
+      cache: 'no-store',
+      signal: AbortSignal.timeout(DOWNLOAD_DEADLINE_MS),
+    });
+    if (response.ok) {
+      await write(name, response);
+    }
+    return response.status;
+  },
+
+  async remove(name) {
+    URL.revokeObjectURL(addresses.get(name) ?? '');
+    addresses.delete(name);
+    await del(name, folder);
+  },
+
+  release: async sourceUri => URL.revokeObjectURL(sourceUri),
+};

@@ -1,0 +1,2 @@
+export const transportFile = async (uri: string): Promise<Blob> =>
+  (await fetch(uri)).blob();

@@ -1,0 +1,78 @@
+import type {LoggedSession, Message} from '@workout-partner/domain';
+import {isRefusedByRule} from '../errors';
+import {itemArrived, sessionRemoved} from '../feed/feed.slice';
+import type {PhotoCache} from '../photos/photoCache';
+import type {UserScope} from '../ports.types';
+import {uploadMoved} from './outbox.slice';
+import type {OutboxItem} from './outbox.types';
+import type {Queue} from './queue';
+import {requestFor} from './requestFor';
+
+/** `done`: the item needs no retry, having been sent, refused or replaced. */
+export type Attempt = (
+  item: OutboxItem,
+  signal: AbortSignal,
+) => Promise<'done' | 'failed' | 'unreachable'>;
+
+const PHOTO_MISSING = 'The photo is no longer on this phone';
+
+export const createAttempt = (
+  {ports, dispatch, request, getState}: UserScope,
+  queue: Queue,
+  photos: Pick<PhotoCache, 'locate'>,
+  refresh: () => void,
+): Attempt => {
+  const refuse = (item: OutboxItem, reason: string) => {
+    if (item.type === 'session' || item.type === 'message') {
+      queue.setRefusal(item, reason);
+    } else {
+      // It has no card to show the reason on, and nothing of the member's is lost with it.
+      queue.finish(item);
+      ports.showToast(`Your ${item.type} was not sent. ${reason}`, 'error');
+    }
+  };
+
+  const accept = (item: OutboxItem, answer: LoggedSession | Message | null) => {
+    const gone = !answer || 'deleted' in answer;
+    dispatch(gone ? sessionRemoved(item.id) : itemArrived(answer));
+    queue.finish(item);
+    // The answer holds no rings, and the event that does may never come.
+    const {rings, answer: home} = getState().home;
+    if (
+      gone ||
+      (item.type === 'session' &&
+        answer.version > ((rings ?? home)?.version ?? 0))
+    ) {
+      refresh();
+    }
+  };
+
+  return async (item, signal) => {
+    const outgoing = await requestFor(item, photos.locate);
+    if (!queue.holds(item)) {
+      return 'done';
+    }
+    if (!outgoing) {
+      refuse(item, PHOTO_MISSING);
+      return 'done';
+    }
+    const {data, error} = await request<LoggedSession | Message | null>({
+      ...outgoing,
+      signal,
+      onProgress: fraction => dispatch(uploadMoved({id: item.id, fraction})),
+    });
+    if (!error) {
+      accept(item, data);
+    } else if (!isRefusedByRule(error)) {
+      return error.code === 'unreachable' ? 'unreachable' : 'failed';
+    } else if (
+      error.code === 'not_found' &&
+      (item.type === 'reaction' || item.type === 'deletion')
+    ) {
+      queue.finish(item);
+    } else if (queue.holds(item)) {
+      refuse(item, error.message);
+    }
+    return 'done';
+  };
+};

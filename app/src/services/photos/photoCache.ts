@@ -1,0 +1,190 @@
+import {backoffMs} from '../backoff';
+import type {Unsubscribe} from '../device/unsubscribe.types';
+import type {Cancel, UserScope} from '../ports.types';
+import {photoFileName, selectPhotoNames} from './photoNames';
+
+const MAX_PHOTOS = 150;
+const PREFETCHED = 3;
+
+export interface PhotoState {
+  /** A local address. */
+  uri: string | null;
+  failed: boolean;
+}
+
+export const NO_PHOTO: PhotoState = {uri: null, failed: false};
+const FAILED: PhotoState = {uri: null, failed: true};
+
+interface Entry {
+  key: string;
+  state: PhotoState;
+  loading: boolean;
+  failures: number;
+  cancelRetry?: Cancel;
+  viewers: Set<() => void>;
+}
+
+export type PhotoCache = ReturnType<typeof createPhotoCache>;
+
+/** One user's photos: downloaded with their token, bounded in number, and gone when their session is. */
+export const createPhotoCache = (scope: UserScope) => {
+  const {ports, userId, getState} = scope;
+  const {photoFiles} = ports;
+  /** By name, least recently wanted first. */
+  const entries = new Map<string, Entry>();
+
+  const nameOf = (key: string) => selectPhotoNames(getState()).get(key) ?? key;
+  const fileOf = (name: string) => photoFileName(userId, name);
+  const locate = (name: string) => photoFiles.locate(fileOf(name));
+  const removeFile = (name: string) =>
+    photoFiles.remove(fileOf(name)).catch(ports.crashReports.record);
+  const isQueued = (name: string) =>
+    getState().outbox.items.some(
+      item => item.id === name && item.type === 'session',
+    );
+
+  const show = (entry: Entry, state: PhotoState) => {
+    entry.state = state;
+    entry.viewers.forEach(viewer => viewer());
+  };
+
+  const drop = (name: string) => {
+    entries.get(name)?.cancelRetry?.();
+    entries.delete(name);
+    void removeFile(name);
+  };
+
+  const entryFor = (key: string) => {
+    const name = nameOf(key);
+    const entry = entries.get(name) ?? {
+      key,
+      state: NO_PHOTO,
+      loading: false,
+      failures: 0,
+      viewers: new Set(),
+    };
+    entry.key = key;
+    entries.delete(name);
+    entries.set(name, entry);
+    for (const [oldest, {viewers}] of entries) {
+      if (entries.size <= MAX_PHOTOS) {
+        break;
+      }
+      if (viewers.size === 0 && !isQueued(oldest)) {
+        drop(oldest);
+      }
+    }
+    return {name, entry};
+  };
+
+  /** Null when there is no such photo to be had. Rejects when trying again may help. */
+  const fetchPhoto = async (name: string, entry: Entry) => {
+    const onPhone = await locate(name);
+    if (onPhone || isQueued(name)) {
+      return onPhone;
+    }
+    const status = await photoFiles.download(
+      fileOf(name),
+      `/photos/${encodeURIComponent(entry.key)}`,
+      scope.token,
+    );
+    if (status !== 200 && status !== 404) {
+      throw new Error(`A photo was answered with ${status}`);
+    }
+    // Its session was deleted, or its user left, while it was on its way.
+    if (!entries.has(name) || scope.hasEnded()) {
+      await removeFile(name);
+    }
+    return locate(name);
+  };
+
+  const load = async (name: string, entry: Entry) => {
+    if (entry.state.uri || entry.loading) {
+      return;
+    }
+    entry.cancelRetry?.();
+    entry.loading = true;
+    try {
+      const uri = await fetchPhoto(name, entry);
+      show(entry, uri ? {uri, failed: false} : FAILED);
+    } catch {
+      entry.failures++;
+      show(entry, entry.failures > 1 ? FAILED : NO_PHOTO);
+      if (
+        entries.get(name) === entry &&
+        (entry.viewers.size > 0 || entry.failures === 1)
+      ) {
+        entry.cancelRetry = scope.after(
+          backoffMs(entry.failures, ports.random),
+          () => load(name, entry),
+        );
+      }
+    } finally {
+      entry.loading = false;
+    }
+  };
+
+  const want = (key: string) => {
+    const {name, entry} = entryFor(key);
+    void load(name, entry);
+    return entry;
+  };
+
+  const prefetch = () => {
+    const names = selectPhotoNames(getState());
+    getState()
+      .feed.items.flatMap(item =>
+        item.type === 'session' && item.photoKey && names.has(item.photoKey)
+          ? [item.photoKey]
+          : [],
+      )
+      .slice(0, PREFETCHED)
+      .forEach(want);
+  };
+
+  scope.watch(selectPhotoNames, (names, before) => {
+    const shown = new Set(names.values());
+    new Set(before.values()).forEach(name => shown.has(name) || drop(name));
+    prefetch();
+  });
+
+  return {
+    locate,
+    read: (key: string) => entries.get(nameOf(key))?.state ?? NO_PHOTO,
+    evict: (key: string) => drop(nameOf(key)),
+    filesInUse: () =>
+      [...entries.keys(), ...selectPhotoNames(getState()).values()].map(fileOf),
+
+    /** Fetches the photo, and keeps it and keeps trying for as long as it is viewed. */
+    view(key: string, onChange: () => void): Unsubscribe {
+      const {viewers} = want(key);
+      viewers.add(onChange);
+      return () => viewers.delete(onChange);
+    },
+
+    async seed(key: string, sourceUri: string) {
+      const {name, entry} = entryFor(key);
+      await photoFiles.copyIn(fileOf(name), sourceUri);
+      show(entry, {uri: await locate(name), failed: false});
+    },
+
+    /** For a photo that did not come, or came and could not be drawn. */
+    async retry(key: string) {
+      const {name, entry} = entryFor(key);
+      const drawn = entry.state.uri;
+      show(entry, NO_PHOTO);
+      if (drawn && !isQueued(name)) {
+        await removeFile(name);
+      }
+      await load(name, entry);
+    },
+
+    /** For when the network is back. */
+    resume() {
+      entries.forEach(
+        (entry, name) => entry.viewers.size > 0 && load(name, entry),
+      );
+      prefetch();
+    },
+  };
+};
