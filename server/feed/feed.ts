@@ -58,6 +58,7 @@ export const readPage = async (
   return {
     items: await itemsOf(db, visible.slice(0, FEED_PAGE_SIZE)),
     cursor: cursors.write(version),
+    version,
     older: last ? cursors.write(last.position) : null,
     olderNeedsPro: !last && visible.length < rows.length,
   };
@@ -107,6 +108,7 @@ export const readChanges = async (
     ),
     removed: removed.map(row => row.id),
     cursor: cursors.write(upTo),
+    version: upTo,
     more: upTo < version,
   };
 };

@@ -88,10 +88,10 @@ const readUpload = async (request: FastifyRequest): Promise<Upload> => {
   return {session, bytes};
 };
 
-/** Reads a multipart request and hands it to `use`, when there is memory for it. */
+/** Reads a multipart request and hands it to `handle`, when there is memory for it. */
 export const receiveUpload = <Result>(
   request: FastifyRequest,
-  use: (upload: Upload) => Promise<Result>,
+  handle: (upload: Upload) => Promise<Result>,
 ): Promise<Result> => {
   if (!request.isMultipart()) {
     throw new Refusal('invalid', 'Send the photo as multipart/form-data');
@@ -100,7 +100,7 @@ export const receiveUpload = <Result>(
   if (declared > PHOTO.maxUploadBytes + MAX_JSON_BYTES) {
     throw new Refusal('photo_too_large');
   }
-  const work = async () => use(await readUpload(request));
+  const work = async () => handle(await readUpload(request));
   return inUsersTurn(
     request.caller.userId,
     declared <= LARGE_BYTES ? work : () => largeUploads(work),

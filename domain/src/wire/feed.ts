@@ -116,6 +116,7 @@ export const feedQuerySchema = z
 export const feedPageSchema = z.object({
   items: z.array(feedItemSchema),
   cursor: z.string(),
+  version: z.int().describe("The duo's change counter that `cursor` stands at"),
   older: z.string().nullable(),
   olderNeedsPro: z
     .boolean()
@@ -127,6 +128,7 @@ export const feedChangesSchema = z.object({
   items: z.array(feedItemSchema),
   removed: z.array(z.string()),
   cursor: z.string(),
+  version: z.int().describe("The duo's change counter that `cursor` stands at"),
   more: z.boolean(),
 });
 export type FeedChanges = z.infer<typeof feedChangesSchema>;
