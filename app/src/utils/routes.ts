@@ -16,6 +16,10 @@ export type RouteParams = {
   Feed: {sessionId?: string} | undefined;
   Trophies: undefined;
   Settings: undefined;
+  Profile: undefined;
+  Notifications: undefined;
+  Subscription: undefined;
+  AccountDeleted: undefined;
   LogSession: undefined;
   PhotoViewer: {photoKey: string; thumbHash?: string | null; label: string};
   ForfeitSetup: undefined;
