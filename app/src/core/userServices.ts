@@ -55,15 +55,18 @@ export const createUserServices = (scope: UserScope) => {
     }
   };
 
+  let networkKnown = false;
   const onNetwork = (online: boolean) => {
+    const changed = networkKnown;
+    networkKnown = true;
     outbox.setPhoneOffline(!online);
     if (!online) {
       dispatch(serverReached(false));
-      return;
-    }
-    void outbox.startRound();
-    if (ports.foreground.isActive()) {
-      live.reconnect();
+    } else if (changed) {
+      void outbox.startRound();
+      if (ports.foreground.isActive()) {
+        live.reconnect();
+      }
     }
   };
 
