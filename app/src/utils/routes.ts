@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {IsoWeek} from '@workout-partner/domain';
+import type {IsoWeek, PastDuo, Session} from '@workout-partner/domain';
 
 export type RouteParams = {
   SignIn: undefined;
@@ -21,13 +21,20 @@ export type RouteParams = {
   Subscription: undefined;
   AccountDeleted: undefined;
   LogSession: undefined;
-  PhotoViewer: {photoKey: string; thumbHash?: string | null; label: string};
+  PhotoViewer: {
+    session: Pick<
+      Session,
+      'id' | 'photoKey' | 'thumbHash' | 'photoWidth' | 'photoHeight'
+    >;
+    label: string;
+  };
   ForfeitSetup: undefined;
   WeekSummary: {isoWeek: IsoWeek; duoId?: string};
   Paywall: undefined;
   Reward: undefined;
   Places: undefined;
   PastDuos: undefined;
+  PastFeed: {duo: PastDuo};
 };
 
 export type Route = keyof RouteParams;

@@ -1,0 +1,92 @@
+import {memo, useCallback, useState} from 'react';
+import type {Ref} from 'react';
+import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
+import type {FlatListProps} from 'react-native';
+import {useScreenPadding} from '../../components';
+import type {FeedRow} from '../../services/feed/feedRows';
+import {radius, space} from '../../utils/sizes';
+import {usePalette} from '../../utils/theme';
+import {FeedEnd} from './FeedEnd';
+import type {Paging} from './FeedEnd';
+import {MessageBubble} from './MessageBubble';
+import type {Scene} from './scene';
+import {SessionCard} from './SessionCard';
+
+interface RowProps {
+  row: FeedRow;
+  scene: Scene;
+}
+
+const Row = memo(({row, scene}: RowProps) => (
+  <View style={styles.row}>
+    {row.type === 'session' ? (
+      <SessionCard session={row} scene={scene} />
+    ) : (
+      <MessageBubble message={row} scene={scene} />
+    )}
+  </View>
+));
+
+interface FeedListProps extends Omit<
+  FlatListProps<FeedRow>,
+  'data' | 'renderItem'
+> {
+  rows: readonly FeedRow[];
+  scene: Scene;
+  paging: Paging;
+  onRefresh: () => PromiseLike<unknown>;
+  ref?: Ref<FlatList<FeedRow>>;
+}
+
+export const FeedList = ({
+  rows,
+  scene,
+  paging,
+  onRefresh,
+  contentContainerStyle,
+  ...list
+}: FeedListProps) => {
+  const palette = usePalette();
+  const padding = useScreenPadding();
+  const [refreshing, setRefreshing] = useState(false);
+
+  const refresh = async () => {
+    setRefreshing(true);
+    await onRefresh();
+    setRefreshing(false);
+  };
+
+  const renderItem = useCallback(
+    ({item}: {item: FeedRow}) => <Row row={item} scene={scene} />,
+    [scene],
+  );
+
+  return (
+    <FlatList
+      testID="feed"
+      data={rows}
+      renderItem={renderItem}
+      initialNumToRender={4}
+      windowSize={5}
+      onEndReached={() =>
+        paging.hasOlder && !paging.olderError && paging.loadOlder()
+      }
+      onEndReachedThreshold={2}
+      ListFooterComponent={<FeedEnd {...paging} />}
+      refreshControl={
+        <RefreshControl
+          refreshing={refreshing}
+          onRefresh={refresh}
+          tintColor={palette.onFill}
+          progressViewOffset={radius.header}
+        />
+      }
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={[padding, contentContainerStyle]}
+      {...list}
+    />
+  );
+};
+
+const styles = StyleSheet.create({row: {paddingBottom: space.lg}});

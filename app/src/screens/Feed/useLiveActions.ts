@@ -1,0 +1,55 @@
+import {useMemo} from 'react';
+import {useOutboxActions} from '../../hooks/useOutbox';
+import {errorMessage} from '../../services/errors';
+import type {SessionRow} from '../../services/feed/feedRows';
+import {
+  useRejectSessionMutation,
+  useValidateSessionMutation,
+} from '../../services/sessions.api';
+import {showToast} from '../../utils/toast';
+import type {LiveActions} from './scene';
+import type {Question} from './useQuestion';
+
+const tell = (error: unknown) => showToast(errorMessage(error), 'error');
+
+/** What a member can do to a row of their duo's feed. */
+export const useLiveActions = (ask: (question: Question) => void) => {
+  const outbox = useOutboxActions();
+  const [validate] = useValidateSessionMutation();
+  const [reject] = useRejectSessionMutation();
+
+  return useMemo(() => {
+    const live: LiveActions = {
+      react: (sessionId, emoji) => outbox.react(sessionId, emoji).catch(tell),
+      validate: ({id}) =>
+        validate(id)
+          .unwrap()
+          .then(() => {}, tell),
+      reject: ({id}) =>
+        ask({
+          title: 'Reject this session?',
+          message:
+            'It will not count, and you cannot undo this. A session with a photo can still save that day.',
+          confirmLabel: 'Reject session',
+          act: () => reject(id).unwrap(),
+        }),
+      retry: outbox.retry,
+      discard: ({id, type}) =>
+        ask({
+          title: `Delete this ${type}?`,
+          message: 'It has not been sent, so it will be gone for good.',
+          confirmLabel: `Delete ${type}`,
+          act: () => outbox.discard(id),
+        }),
+    };
+    const deleteSession = ({id}: SessionRow) =>
+      ask({
+        title: 'Delete this session?',
+        message:
+          'It goes from both phones, and no longer counts unless its week is already final.',
+        confirmLabel: 'Delete session',
+        act: () => outbox.deleteSession(id),
+      });
+    return {live, deleteSession};
+  }, [ask, outbox, validate, reject]);
+};
