@@ -54,9 +54,10 @@ const eraseContent = async (write: Write, userId: string): Promise<void> => {
   for (const table of ['reactions', 'places', 'trophies'] as const) {
     await db.deleteFrom(table).where('userId', '=', userId).execute();
   }
-  // Frees the purchase, so that a new account can restore it.
+  // A new account can restore the purchase. Its state stays, or a refunded one could be presented again.
   await db
-    .deleteFrom('subscriptions')
+    .updateTable('subscriptions')
+    .set({payerUserId: null})
     .where('payerUserId', '=', userId)
     .execute();
 };

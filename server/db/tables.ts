@@ -98,6 +98,11 @@ export interface ForfeitRow {
   createdAt: string;
 }
 
+/** It has no payer between the deletion of that account and a restore by another. */
+export type StoredPurchase = Omit<SubscriptionRow, 'payerUserId'> & {
+  payerUserId: string | null;
+};
+
 export interface SubscriptionRow {
   originalTransactionId: string;
   payerUserId: string;
@@ -110,7 +115,7 @@ export interface SubscriptionRow {
 }
 
 export interface Tables {
-  settings: {name: 'epoch' | 'localClockOffset'; value: string};
+  settings: {name: 'epoch' | 'localClockOffset' | 'servedAt'; value: string};
   users: UserRow;
   tokens: {hash: string; userId: string; lastUsedAt: string};
   pushDevices: {token: string; environment: PushEnvironment; tokenHash: string};
@@ -168,5 +173,5 @@ export interface Tables {
     lng: number;
     createdAt: string;
   };
-  subscriptions: SubscriptionRow;
+  subscriptions: StoredPurchase;
 }

@@ -3,7 +3,7 @@ import {supersedes} from '../apple/appStore';
 import type {VerifiedPurchase} from '../apple/appStore';
 import type {Db} from '../db/database';
 import {flag} from '../db/tables';
-import type {SubscriptionRow} from '../db/tables';
+import type {StoredPurchase} from '../db/tables';
 import type {Write} from '../db/transact';
 import {lockMember} from '../duos/lock';
 import {scheduleDuo} from '../weeks/schedule';
@@ -16,9 +16,28 @@ const findStored = (db: Db, {originalTransactionId}: VerifiedPurchase) =>
     .where('originalTransactionId', '=', originalTransactionId)
     .executeTakeFirst();
 
+/** A purchase without a payer has no member whose lock would cover it. */
+const lockStored = (db: Db, {originalTransactionId}: VerifiedPurchase) =>
+  db
+    .updateTable('subscriptions')
+    .set(row => ({state: row.ref('state')}))
+    .where('originalTransactionId', '=', originalTransactionId)
+    .returningAll()
+    .executeTakeFirst();
+
+const reported = (purchase: VerifiedPurchase) => ({
+  originalTransactionId: purchase.originalTransactionId,
+  productId: purchase.productId,
+  state: purchase.state,
+  expiresAt: purchase.expiresAt,
+  purchasedAt: purchase.purchasedAt,
+  signedAt: purchase.signedAt,
+  fromNotification: flag(purchase.fromNotification),
+});
+
 const isNews = (
   purchase: VerifiedPurchase,
-  stored: SubscriptionRow | undefined,
+  stored: StoredPurchase | undefined,
 ): boolean =>
   !stored ||
   supersedes(purchase, {
@@ -30,8 +49,8 @@ const isNews = (
 const payerOf = async (
   db: Db,
   purchase: VerifiedPurchase,
-  stored: SubscriptionRow | undefined,
-): Promise<string | undefined> => {
+  stored: StoredPurchase | undefined,
+): Promise<string | null | undefined> => {
   const buyer =
     purchase.buyerId && isNews(purchase, stored)
       ? await db
@@ -49,56 +68,38 @@ export const recordPurchase = async (
   write: Write,
   purchase: VerifiedPurchase,
   senderId: string | null,
-): Promise<SubscriptionRow | undefined> => {
+): Promise<StoredPurchase | undefined> => {
   const {db} = write;
   const seen = await findStored(db, purchase);
   const payerUserId = (await payerOf(db, purchase, seen)) ?? senderId;
   if (senderId && payerUserId !== senderId) {
     throw new Refusal('purchase_taken');
   }
-  if (!payerUserId) {
+  if (!payerUserId && !seen) {
     return undefined;
   }
 
   // The former payer's duo too: one purchase never unlocks two.
   const locked = [];
-  for (const userId of [
-    ...new Set([payerUserId, seen?.payerUserId ?? payerUserId]),
-  ].sort()) {
+  const payers = [...new Set([payerUserId, seen?.payerUserId])];
+  for (const userId of payers.filter(id => typeof id === 'string').sort()) {
     locked.push(await lockMember(write, userId));
   }
-  const stored = await findStored(db, purchase);
+  const stored = await lockStored(db, purchase);
   if (stored?.payerUserId !== seen?.payerUserId) {
     return recordPurchase(write, purchase, senderId);
   }
-  if (!isNews(purchase, stored)) {
-    return stored;
-  }
 
-  const {
-    originalTransactionId,
-    productId,
-    state,
-    expiresAt,
-    purchasedAt,
-    signedAt,
-  } = purchase;
   const row = {
-    originalTransactionId,
+    ...(stored && !isNews(purchase, stored) ? stored : reported(purchase)),
     payerUserId,
-    productId,
-    state,
-    expiresAt,
-    purchasedAt,
-    signedAt,
-    fromNotification: flag(purchase.fromNotification),
   };
   await (
     stored
       ? db
           .updateTable('subscriptions')
           .set(row)
-          .where('originalTransactionId', '=', originalTransactionId)
+          .where('originalTransactionId', '=', row.originalTransactionId)
       : db.insertInto('subscriptions').values(row)
   ).execute();
   for (const {change} of locked) {

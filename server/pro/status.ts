@@ -18,6 +18,7 @@ export const subscriptionsOf = (
     .selectAll()
     .where('payerUserId', 'in', userIds)
     .orderBy('expiresAt', 'desc')
+    .$narrowType<{payerUserId: string}>()
     .execute();
 
 export const subscriptionView = (

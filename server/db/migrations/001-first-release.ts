@@ -178,7 +178,7 @@ create table "places" (
 
 create table "subscriptions" (
   "originalTransactionId" text primary key,
-  "payerUserId" text not null references "users" ("id"),
+  "payerUserId" text references "users" ("id"),
   "productId" text not null,
   "state" text not null,
   "expiresAt" text not null,
