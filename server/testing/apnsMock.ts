@@ -1,4 +1,4 @@
-import {once} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {createSecureServer} from 'node:http2';
 import {text} from 'node:stream/consumers';
 import {PUSH_ENVIRONMENTS} from '@workout-partner/domain';
@@ -30,6 +30,7 @@ export const startApnsMock = async () => {
   /** By device token. Any other token is accepted. */
   const answers = new Map<string, Answer>();
   const sessions = new Set();
+  const arrivals = new EventEmitter();
 
   const answerTo = async (token, headers, body): Promise<Answer> => {
     if (!(await isOurProvider(headers.authorization))) {
@@ -48,6 +49,7 @@ export const startApnsMock = async () => {
         const token = url.replace('/3/device/', '');
         const body = await text(request);
         received.push({environment, token, headers, payload: JSON.parse(body)});
+        arrivals.emit('push');
         const answer = await answerTo(token, headers, body);
         if (answer !== 'silence') {
           const {status, reason} = answer;
@@ -69,6 +71,11 @@ export const startApnsMock = async () => {
     received,
     answers,
     dropConnections,
+    untilReceived: async (count: number) => {
+      while (received.length < count) {
+        await once(arrivals, 'push');
+      }
+    },
     /** The real gateway, pointed at this mock. */
     connect: ({requestTimeout = 30_000, ...changes} = {}) =>
       createApnsGateway({

@@ -1,0 +1,42 @@
+import {utimesSync} from 'node:fs';
+import {basename} from 'node:path';
+import {photoFilesIn} from '../testing/disk';
+import {plainJpeg} from '../testing/images';
+import {serversPerTest} from '../testing/testServer';
+import {sweepPhotos} from './sweep';
+
+const start = serversPerTest();
+
+const storedKeys = server =>
+  photoFilesIn(server.photoDir)
+    .map(file => basename(file, '.jpg'))
+    .sort();
+const ageAllFiles = server =>
+  photoFilesIn(server.photoDir).forEach(file => utimesSync(file, 0, 0));
+const saveOrphan = async server =>
+  server.context.photos.save(await plainJpeg());
+
+test('an old file that no row points to is swept; photos in use and young files stay', async () => {
+  const server = await start();
+  const {ana, ben} = await server.pair();
+  const {photoKey} = (await ana.logPhoto()).body;
+  const {avatarKey} = (await ben.setAvatar(await plainJpeg())).body;
+  await ana.post('/duos/leave');
+  await saveOrphan(server);
+  ageAllFiles(server);
+  const young = await saveOrphan(server);
+
+  await sweepPhotos(server.context);
+
+  expect(storedKeys(server)).toEqual([photoKey, avatarKey, young].sort());
+});
+
+test('nothing is swept beside an empty database', async () => {
+  const server = await start();
+  const key = await saveOrphan(server);
+  ageAllFiles(server);
+
+  await sweepPhotos(server.context);
+
+  expect(storedKeys(server)).toEqual([key]);
+});
