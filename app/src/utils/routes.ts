@@ -1,6 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {IsoWeek, PastDuo, Session} from '@workout-partner/domain';
+import type {IsoWeek, PastDuo, Place, Session} from '@workout-partner/domain';
 
 export type RouteParams = {
   SignIn: undefined;
@@ -33,6 +33,7 @@ export type RouteParams = {
   Paywall: undefined;
   Reward: undefined;
   Places: undefined;
+  PlaceEditor: {place: Place} | undefined;
   PastDuos: undefined;
   PastFeed: {duo: PastDuo};
 };

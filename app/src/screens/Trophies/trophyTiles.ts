@@ -1,0 +1,27 @@
+import {formatInstant, TROPHIES, TROPHY_KINDS} from '@workout-partner/domain';
+import type {Trophy, TrophyKind} from '@workout-partner/domain';
+import type {IconName, Tile} from '../../components';
+
+const ICONS: Record<TrophyKind, IconName> = {
+  first_session: 'flag-checkered',
+  perfect_week: 'calendar-star',
+  streak_4: 'fire',
+  streak_12: 'crown',
+  sessions_50: 'medal',
+  all_honour_validated: 'handshake',
+};
+
+/** A tile for every trophy, locked unless it is among those earned. */
+export const trophyTiles = (earned: readonly Trophy[], zone: string): Tile[] =>
+  TROPHY_KINDS.map(kind => {
+    const {title, criteria} = TROPHIES[kind];
+    const trophy = earned.find(candidate => candidate.kind === kind);
+    const day =
+      trophy && formatInstant(Date.parse(trophy.earnedAt), zone, 'D MMM YYYY');
+    return {
+      icon: ICONS[kind],
+      label: title,
+      detail: day ? `${criteria}\nEarned ${day}` : criteria,
+      locked: !trophy,
+    };
+  });

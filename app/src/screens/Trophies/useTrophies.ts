@@ -1,0 +1,20 @@
+import {useConnection} from '../../hooks/useConnection';
+import {useHome} from '../../hooks/useHome';
+import {errorMessage} from '../../services/errors';
+import {useTrophiesQuery} from '../../services/trophies.api';
+import {trophyTiles} from './trophyTiles';
+
+export const useTrophies = () => {
+  const {home, pro, refresh} = useHome();
+  const {data, error, isFetching, refetch} = useTrophiesQuery(undefined, {
+    skip: !pro,
+  });
+  const earned = pro ? data?.trophies : [];
+  return {
+    ...useConnection(),
+    pro,
+    tiles: earned && home?.duo && trophyTiles(earned, home.duo.timezone),
+    error: error && !isFetching ? errorMessage(error) : null,
+    refresh: () => Promise.all([refresh(), pro && refetch()]),
+  };
+};
