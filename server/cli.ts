@@ -1,12 +1,20 @@
 #!/usr/bin/env node
 import {resolve} from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {backup, restore} from './commands/backup';
 import {local} from './commands/local';
+import {serve} from './commands/serve';
 
 const USAGE = `Usage: workout-partner COMMAND
 
   local    Stand-ins for Apple, with the browser preview
-           [--host H] [--port N] [--data DIR] [--memory] [--now ISO] [--no-rate-limit]`;
+           [--host H] [--port N] [--data DIR] [--memory] [--now ISO] [--no-rate-limit]
+  serve    Production, with its settings in the environment (docs/server.md)
+           [--host H] [--port N] [--data DIR]
+  backup   Copy the database and photos into a new folder, while serving
+           --to DIR [--data DIR]
+  restore  Fill an empty database and data folder from a backup
+           --from DIR [--data DIR]`;
 
 // This file runs from server/ or, once built, from dist/.
 const previewDir = resolve(
@@ -16,6 +24,9 @@ const previewDir = resolve(
 
 const COMMANDS = new Map([
   ['local', (args: string[]) => local(args, previewDir)],
+  ['serve', serve],
+  ['backup', backup],
+  ['restore', restore],
 ]);
 
 const [name = '', ...args] = process.argv.slice(2);

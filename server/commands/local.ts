@@ -1,5 +1,7 @@
 import {MINUTE_MS, toIso} from '@workout-partner/domain';
 import {instantField} from '@workout-partner/domain/wire';
+import {readSetting} from '../db/settings';
+import {refuseOtherNames} from '../local/hostCheck';
 import {createLocalServer} from '../local/createLocalServer';
 import {LOOPBACK, parseFlags, portFlag, switchFlag, textFlag} from './flags';
 import {listen} from './listen';
@@ -22,6 +24,12 @@ export const local = async (
   const storage = await (flags.memory
     ? openMemoryStorage()
     : openStorage(flags.data, process.env.DATABASE_URL));
+  if (await readSetting(storage.database.db, 'servedAt')) {
+    throw new Error(
+      "This data is in use by `serve`. Local mode's clock and stand-ins would corrupt it.",
+    );
+  }
+  const onLoopback = [LOOPBACK, '::1', 'localhost'].includes(flags.host);
   const server = await createLocalServer(storage, {
     startAt,
     previewDir,
@@ -35,7 +43,9 @@ export const local = async (
       `This data's clock had reached ${toIso(now)}, and goes on from there.`,
     );
   }
-  if (![LOOPBACK, '::1', 'localhost'].includes(flags.host)) {
+  if (onLoopback) {
+    refuseOtherNames(server.api);
+  } else {
     console.log(
       'Local mode checks no identity: anyone on this network can sign in, as anyone.',
     );

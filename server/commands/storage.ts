@@ -7,6 +7,8 @@ import {createMemoryPhotoStore, openPhotoStore} from '../photos/store';
 
 export type Storage = Pick<Services, 'database' | 'photos'>;
 
+export const SERVE_DATA_DIR = 'data/serve';
+
 export const databaseFileIn = (dataDir: string): string =>
   join(dataDir, 'workout-partner.sqlite');
 export const photoDirIn = (dataDir: string): string => join(dataDir, 'photos');

@@ -34,9 +34,12 @@ const CREATE_SYNCED =
 const newKey = (shard: string): string =>
   shard + randomUUID().replaceAll('-', '');
 
+export const photoPath = (dir: string, key: string): string =>
+  join(dir, key.slice(0, SHARD_DIGITS), `${key}.jpg`);
+
 const codeOf = (error: unknown) => (error as NodeJS.ErrnoException).code;
 
-const nullIfAbsent = (error: unknown): null => {
+export const nullIfAbsent = (error: unknown): null => {
   if (codeOf(error) !== 'ENOENT') {
     throw error;
   }
@@ -71,8 +74,7 @@ export const openPhotoStore = async (dir: string): Promise<PhotoStore> => {
     ...RECENT,
     sizeCalculation: jpeg => jpeg.length,
   });
-  const pathOf = (key: string): string =>
-    join(dir, key.slice(0, SHARD_DIGITS), `${key}.jpg`);
+  const pathOf = (key: string): string => photoPath(dir, key);
 
   const openShard = () => {
     const name = randomInt(16 ** SHARD_DIGITS)

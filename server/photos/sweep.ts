@@ -1,8 +1,31 @@
 import {HOUR_MS} from '@workout-partner/domain';
+import {hasUsers} from '../account/users';
 import type {Services} from '../context';
+import type {Db} from '../db/database';
 
 // A younger file may belong to an upload whose row is about to be written.
 const ORPHAN_AGE_MS = HOUR_MS;
+
+/** The keys that sessions and avatars point to: all of them, or those in `among`. */
+export const photoKeysIn = async (
+  db: Db,
+  among?: string[],
+): Promise<string[]> => {
+  const test = among ? 'in' : 'is not';
+  const rows = await db
+    .selectFrom('sessions')
+    .select('photoKey as key')
+    .where('photoKey', test, among ?? null)
+    .unionAll(
+      db
+        .selectFrom('users')
+        .select('avatarKey as key')
+        .where('avatarKey', test, among ?? null),
+    )
+    .$narrowType<{key: string}>()
+    .execute();
+  return rows.map(row => row.key);
+};
 
 /** Removes files that no row points to, which a crash between file and row leaves behind. */
 export const sweepPhotos = async (
@@ -10,30 +33,14 @@ export const sweepPhotos = async (
   signal?: AbortSignal,
 ): Promise<void> => {
   // With no users this is not the database that the photos belong to, as after a mistyped DATABASE_URL.
-  const first = await db
-    .selectFrom('users')
-    .select('id')
-    .limit(1)
-    .executeTakeFirst();
-  if (!first) {
+  if (!(await hasUsers(db))) {
     return;
   }
   for await (const keys of photos.keysOlderThan(ORPHAN_AGE_MS)) {
     if (signal?.aborted) {
       return;
     }
-    const used = await db
-      .selectFrom('sessions')
-      .select('photoKey')
-      .where('photoKey', 'in', keys)
-      .unionAll(
-        db
-          .selectFrom('users')
-          .select('avatarKey as photoKey')
-          .where('avatarKey', 'in', keys),
-      )
-      .execute();
-    const kept = new Set(used.map(row => row.photoKey));
+    const kept = new Set(await photoKeysIn(db, keys));
     await photos.remove(keys.filter(key => !kept.has(key)));
   }
 };

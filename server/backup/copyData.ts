@@ -1,0 +1,66 @@
+import {randomUUID} from 'node:crypto';
+import {mkdir, readFile, writeFile} from 'node:fs/promises';
+import {dirname} from 'node:path';
+import {sql} from 'kysely';
+import type {Database, Db} from '../db/database';
+import {saveSetting} from '../db/settings';
+import {syncFolder} from '../photos/folderSync';
+import {nullIfAbsent, photoPath} from '../photos/store';
+import {photoKeysIn} from '../photos/sweep';
+import {hasUsers} from '../account/users';
+import {copyRows} from './copyRows';
+
+export interface DataSet {
+  database: Database;
+  photoDir: string;
+}
+
+const copyPhotos = async (
+  db: Db,
+  from: string,
+  to: string,
+): Promise<{copied: number; missing: number}> => {
+  const keys = await photoKeysIn(db);
+  const folders = new Set([to]);
+  let copied = 0;
+  for (const key of keys) {
+    const jpeg = await readFile(photoPath(from, key)).catch(nullIfAbsent);
+    if (jpeg) {
+      const path = photoPath(to, key);
+      folders.add(dirname(path));
+      await mkdir(dirname(path), {recursive: true});
+      await writeFile(path, jpeg, {flush: true});
+      copied += 1;
+    }
+  }
+  for (const folder of folders) {
+    await syncFolder(folder);
+  }
+  return {copied, missing: keys.length - copied};
+};
+
+/** Copies the rows as they were at one moment, then the photos that they name. */
+export const copyData = async (
+  source: DataSet,
+  target: DataSet,
+): Promise<{copied: number; missing: number}> => {
+  if (!(await hasUsers(source.database.db))) {
+    throw new Error('There is nothing to copy: the source has no users.');
+  }
+  if (await hasUsers(target.database.db)) {
+    throw new Error('The destination already holds data. Give an empty one.');
+  }
+  // One transaction, so a copy that is cut short holds no rows and cannot pass for a whole one.
+  return target.database.write(async copy => {
+    // Copying photos takes longer than PostgreSQL lets our transactions idle.
+    if (target.database.sharedUrl) {
+      await sql`set local idle_in_transaction_session_timeout = 0`.execute(
+        copy,
+      );
+    }
+    await copyRows(source.database.db, copy);
+    // Phones hold cursors from after this moment, which a new epoch makes stale.
+    await saveSetting(copy, 'epoch', randomUUID());
+    return copyPhotos(copy, source.photoDir, target.photoDir);
+  });
+};

@@ -1,0 +1,59 @@
+import {processesPerTest} from '../testing/cliProcess';
+import {everyRow, everythingSeenBy, fillDuo} from '../testing/fullDuo';
+import {openStorage} from './storage';
+
+const {run, newStorage, startLocal} = processesPerTest();
+
+const copy = (command, flag, dir, {dataDir, databaseUrl}) =>
+  run([command, flag, dir, '--data', dataDir], {DATABASE_URL: databaseUrl})
+    .ended;
+
+const rowCounts = async ({dataDir, databaseUrl}) => {
+  const {database} = await openStorage(dataDir, databaseUrl);
+  const rows = await everyRow(database.db).finally(database.close);
+  return Object.fromEntries(
+    Object.entries(rows).map(([table, all]) => [table, all.length]),
+  );
+};
+
+test('a backup taken while serving restores whole, and makes phones reload', async () => {
+  const [live, restored, {dataDir: backupDir}] = await Promise.all([
+    newStorage(),
+    newStorage(),
+    newStorage(),
+  ]);
+  const server = await startLocal(live);
+  const {ana, ben} = await fillDuo(server);
+  await Promise.all(
+    Array.from({length: 520}, (_, index) => ana.say(`Message ${index}`)),
+  );
+  await ana.logPhoto();
+  const before = await everythingSeenBy(ben);
+  const {cursor} = await ben.feed();
+
+  expect(await copy('backup', '--to', backupDir, live)).toMatchObject({
+    code: 0,
+    output: expect.stringContaining('6 photos'),
+  });
+  expect((await copy('restore', '--from', backupDir, restored)).code).toBe(0);
+
+  const counts = await rowCounts(live);
+  expect(Object.values(counts)).not.toContain(0);
+  expect(await rowCounts(restored)).toEqual(counts);
+  const partner = (await startLocal(restored)).memberFor(ben);
+  expect(await everythingSeenBy(partner)).toEqual(before);
+  expect((await partner.feed(`?since=${cursor}`)).code).toBe('cursor_stale');
+
+  expect(await copy('restore', '--from', backupDir, live)).toMatchObject({
+    code: 1,
+    output: expect.stringContaining('already holds data'),
+  });
+});
+
+test('a folder that holds no data is not backed up as if it did', async () => {
+  const [empty, {dataDir}] = await Promise.all([newStorage(), newStorage()]);
+  expect(await copy('backup', '--to', dataDir, empty)).toMatchObject({
+    code: 1,
+    output: expect.stringContaining('nothing to copy'),
+  });
+});
