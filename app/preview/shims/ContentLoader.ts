@@ -1,0 +1,2 @@
+export {default} from 'react-content-loader';
+export {Rect} from 'react-native-svg';
