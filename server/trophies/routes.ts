@@ -21,6 +21,7 @@ export const trophyRoutes = (api: Api, context: Context): void => {
           .selectAll()
           .where('userId', '=', userId)
           .orderBy('earnedAt')
+          .orderBy('kind')
           .execute(),
       };
     },

@@ -37,6 +37,8 @@ export const summariseWeek = async (
         .select(['userId', 'kind', 'earnedAt'])
         .where('userId', 'in', memberIds)
         .where(row => row.and({duoId: duo.id, isoWeek}))
+        .orderBy('userId')
+        .orderBy('kind')
         .execute()
     : [];
   const firstWeek = weekAt(
