@@ -4,7 +4,7 @@ import {accountRoutes} from './account/routes';
 import {authRoutes} from './auth/routes';
 import {startChores} from './chores';
 import type {Context, Services} from './context';
-import {readSetting} from './db/settings';
+import {readEpoch} from './db/settings';
 import {duoRoutes} from './duos/routes';
 import {feedRoutes} from './feed/routes';
 import {forfeitRoutes} from './forfeits/routes';
@@ -76,7 +76,7 @@ export const createServer = async (
   });
 
   api.get('/health', async () => {
-    await readSetting(database.db, 'epoch');
+    await readEpoch(database.db);
     if (!relay.isListening()) {
       throw new Refusal('try_again');
     }

@@ -85,6 +85,3 @@ export const updateUser = (
 
 export const lockUser = (db: Db, id: string): Promise<UserRow> =>
   updateUser(db, id, {deletedAt: null});
-
-export const hasUsers = async (db: Db): Promise<boolean> =>
-  !!(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());

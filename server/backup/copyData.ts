@@ -2,18 +2,20 @@ import {randomUUID} from 'node:crypto';
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import {dirname} from 'node:path';
 import {sql} from 'kysely';
-import type {Database, Db} from '../db/database';
+import type {Services} from '../context';
+import type {Db} from '../db/database';
 import {saveSetting} from '../db/settings';
 import {syncFolder} from '../photos/folderSync';
 import {nullIfAbsent, photoPath} from '../photos/store';
 import {photoKeysIn} from '../photos/sweep';
-import {hasUsers} from '../account/users';
 import {copyRows} from './copyRows';
 
-export interface DataSet {
-  database: Database;
+interface DataSet extends Pick<Services, 'database' | 'photos'> {
   photoDir: string;
 }
+
+const hasUsers = async (db: Db): Promise<boolean> =>
+  !!(await db.selectFrom('users').select('id').limit(1).executeTakeFirst());
 
 const copyPhotos = async (
   db: Db,
@@ -60,7 +62,9 @@ export const copyData = async (
     }
     await copyRows(source.database.db, copy);
     // Phones hold cursors from after this moment, which a new epoch makes stale.
-    await saveSetting(copy, 'epoch', randomUUID());
+    const epoch = randomUUID();
+    await saveSetting(copy, 'epoch', epoch);
+    await target.photos.belongTo(epoch);
     return copyPhotos(copy, source.photoDir, target.photoDir);
   });
 };

@@ -14,7 +14,7 @@ interface Location {
 }
 
 const open = async ({dir, databaseUrl}: Location) => ({
-  database: (await openStorage(dir, databaseUrl)).database,
+  ...(await openStorage(dir, databaseUrl)),
   photoDir: photoDirIn(dir),
 });
 

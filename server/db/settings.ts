@@ -26,3 +26,7 @@ export const saveSetting = async (
     .onConflict(conflict => conflict.column('name').doUpdateSet({value}))
     .execute();
 };
+
+/** Names this database until it is restored from a backup. */
+export const readEpoch = async (db: Db): Promise<string> =>
+  (await readSetting(db, 'epoch')) as string;

@@ -1,6 +1,6 @@
 import {Refusal} from '@workout-partner/domain';
 import type {Db} from '../db/database';
-import {readSetting} from '../db/settings';
+import {readEpoch} from '../db/settings';
 
 export interface Cursors {
   write(counter: number): string;
@@ -12,7 +12,7 @@ export const cursorsFor = async (
   db: Db,
   duo: {id: string; version: number},
 ): Promise<Cursors> => {
-  const prefix = `${await readSetting(db, 'epoch')}.${duo.id}.`;
+  const prefix = `${await readEpoch(db)}.${duo.id}.`;
   return {
     write: counter => prefix + counter,
     read: cursor => {

@@ -1,6 +1,14 @@
 import {randomInt, randomUUID} from 'node:crypto';
 import {constants} from 'node:fs';
-import {mkdir, open, readFile, readdir, stat, unlink} from 'node:fs/promises';
+import {
+  mkdir,
+  open,
+  readFile,
+  readdir,
+  stat,
+  unlink,
+  writeFile,
+} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 import {Refusal} from '@workout-partner/domain';
 import {LRUCache} from 'lru-cache';
@@ -11,6 +19,8 @@ export interface PhotoStore {
   save(jpeg: Buffer): Promise<string>;
   read(key: string): Promise<Buffer | null>;
   remove(keys: string[]): Promise<void>;
+  /** Whether these are the photos of the database with this id. The first to ask is their owner. */
+  belongTo(databaseId: string): Promise<boolean>;
   /** In batches, by real time rather than the server's clock. */
   keysOlderThan(ageMs: number): AsyncIterable<string[]>;
 }
@@ -124,6 +134,15 @@ export const openPhotoStore = async (dir: string): Promise<PhotoStore> => {
       }
     },
 
+    async belongTo(databaseId) {
+      const path = join(dir, 'database-id');
+      const owner = await readFile(path, 'utf8').catch(nullIfAbsent);
+      if (!owner) {
+        await writeFile(path, databaseId, {flush: true});
+      }
+      return !owner || owner === databaseId;
+    },
+
     async *keysOlderThan(ageMs) {
       const before = Date.now() - ageMs;
       const shards = (await readdir(dir)).filter(name => SHARD.test(name));
@@ -162,6 +181,7 @@ export const createMemoryPhotoStore = (): PhotoStore => {
     async remove(keys) {
       keys.forEach(key => photos.delete(key));
     },
+    belongTo: async () => true,
     async *keysOlderThan(ageMs) {
       const before = Date.now() - ageMs;
       const keys = [...photos]

@@ -31,12 +31,14 @@ test('an old file that no row points to is swept; photos in use and young files 
   expect(storedKeys(server)).toEqual([photoKey, avatarKey, young].sort());
 });
 
-test('nothing is swept beside an empty database', async () => {
-  const server = await start();
-  const key = await saveOrphan(server);
+test('nothing is swept by another database that is pointed at the same folder', async () => {
+  const [server, mistaken] = [await start(), await start()];
+  const {ana} = await server.pair();
+  const {photoKey} = (await ana.logPhoto()).body;
+  await mistaken.pair();
   ageAllFiles(server);
 
-  await sweepPhotos(server.context);
+  await sweepPhotos({...mistaken.context, photos: server.context.photos});
 
-  expect(storedKeys(server)).toEqual([key]);
+  expect(storedKeys(server)).toEqual([photoKey]);
 });

@@ -1,7 +1,7 @@
 import {HOUR_MS} from '@workout-partner/domain';
-import {hasUsers} from '../account/users';
-import type {Services} from '../context';
+import type {Context} from '../context';
 import type {Db} from '../db/database';
+import {readEpoch} from '../db/settings';
 
 // A younger file may belong to an upload whose row is about to be written.
 const ORPHAN_AGE_MS = HOUR_MS;
@@ -29,11 +29,14 @@ export const photoKeysIn = async (
 
 /** Removes files that no row points to, which a crash between file and row leaves behind. */
 export const sweepPhotos = async (
-  {database: {db}, photos}: Pick<Services, 'database' | 'photos'>,
+  {database: {db}, photos, log}: Context,
   signal?: AbortSignal,
 ): Promise<void> => {
-  // With no users this is not the database that the photos belong to, as after a mistyped DATABASE_URL.
-  if (!(await hasUsers(db))) {
+  // After a mistyped or forgotten DATABASE_URL, every photo would look like an orphan.
+  if (!(await photos.belongTo(await readEpoch(db)))) {
+    log.warn(
+      'the photo folder was first used with another database, so it is not swept',
+    );
     return;
   }
   for await (const keys of photos.keysOlderThan(ORPHAN_AGE_MS)) {
