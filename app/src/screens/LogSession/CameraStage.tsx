@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {PillButton} from '../../components';
+import {IconButton} from '../../components';
 import type {CaptureControls} from '../../services/camera/useCapture';
 import {Viewfinder} from '../../services/camera/Viewfinder';
 import {space} from '../../utils/sizes';
@@ -20,15 +20,15 @@ export const CameraStage = ({camera, locked}: CameraStageProps) => {
     <Frame
       beside={
         shot?.inset && (
-          <PillButton
-            label="Swap"
-            icon="swap-horizontal"
-            kind="secondary"
-            size="small"
-            disabled={locked}
-            onPress={camera.swap}
-            style={styles.swap}
-          />
+          <View style={styles.swap}>
+            <IconButton
+              icon="swap-horizontal"
+              label="Swap"
+              fill="tint"
+              disabled={locked}
+              onPress={camera.swap}
+            />
+          </View>
         )
       }>
       {frame => (

@@ -45,6 +45,13 @@ export const CaptureOverlay = ({camera, frame}: CaptureOverlayProps) => {
           />
         </View>
       )}
+      {capture.step === 'countdown' && (
+        <View aria-hidden style={styles.cue}>
+          <Txt variant="display" colour="onFill" fitted>
+            {capture.count}
+          </Txt>
+        </View>
+      )}
       {!!cue && status !== 'waiting' && (
         <View role="alert" style={styles.cue}>
           <Txt variant="strong" colour="onFill" centred fitted>

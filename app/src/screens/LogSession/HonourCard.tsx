@@ -24,11 +24,6 @@ export const HonourCard = ({partnerName}: HonourCardProps) => (
 );
 
 const styles = StyleSheet.create({
-  card: {flex: 1},
-  content: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.md,
-  },
+  card: {flexShrink: 1, marginTop: 'auto'},
+  content: {alignItems: 'center', padding: space.xl},
 });

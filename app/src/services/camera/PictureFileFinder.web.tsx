@@ -41,8 +41,7 @@ export const PictureFileFinder = ({side, onState, ref}: ViewfinderProps) => {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <div
-        style={{...css.panel, justifyContent: scene ? 'flex-end' : 'center'}}>
+      <div style={{...css.panel, ...(scene && css.beneath)}}>
         {!scene && (
           <span role={unreadable ? 'alert' : undefined}>
             {unreadable
@@ -72,11 +71,13 @@ const css = {
     display: 'flex',
     flexDirection: 'column',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.md,
     color: lightPalette.onFill,
     font: `${textSize.body}px ${fonts.regular}`,
     textAlign: 'center',
   },
+  beneath: {justifyContent: 'flex-end'},
   button: {
     minHeight: sizes.touch,
     paddingInline: space.lg,

@@ -236,7 +236,9 @@ describe('both', () => {
     async (_, mishap, befall) => {
       await open({mode: 'both'});
       await shoot(1000);
-      act(() => void befall());
+      act(() => {
+        befall();
+      });
       await pass(3000);
       act(() => setInterrupted(false));
       screen.rerender(<Rig mode="both" />);
