@@ -1,4 +1,3 @@
-import {FREE_HISTORY_WEEKS} from '@workout-partner/domain';
 import {StyleSheet, View} from 'react-native';
 import {Card, Icon, Txt} from '../../components';
 import type {IconName} from '../../components';
@@ -10,7 +9,7 @@ const BENEFITS: {icon: IconName; label: string}[] = [
   {icon: 'sticker-emoji', label: 'Weekly sticker'},
   {icon: 'widgets-outline', label: 'Widget'},
   {icon: 'map-marker-radius-outline', label: 'Place reminders'},
-  {icon: 'history', label: `History beyond ${FREE_HISTORY_WEEKS} weeks`},
+  {icon: 'history', label: 'Full history'},
 ];
 
 export const BenefitsCard = () => (

@@ -1,4 +1,3 @@
-import {PLACES} from '@workout-partner/domain';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   Card,
@@ -45,7 +44,7 @@ export const PlaceEditorScreen = ({
           </Txt>
         ) : (
           <Txt variant="caption" colour="muted">
-            Tap the map to set the pin. Its circle reaches {PLACES.radiusM} m.
+            Tap the map to set the pin.
           </Txt>
         )}
         <PillButton

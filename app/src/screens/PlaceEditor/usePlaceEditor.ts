@@ -16,7 +16,7 @@ const GREENWICH: Coordinates = {lat: 51.4779, lng: 0};
 
 const placeSchema = object({
   label: textSchema('placeLabel'),
-  pin: mixed().required('Tap the map to set the pin'),
+  pin: mixed().required('The place needs a pin: tap the map'),
 });
 
 export const usePlaceEditor = (place: Place | undefined) => {

@@ -38,7 +38,6 @@ export const RewardScreen = ({navigation}: ScreenProps<'Reward'>) => {
         ) : (
           <PillButton
             label="Unlock with Pro"
-            icon="lock-open-outline"
             onPress={() => navigation.navigate('Paywall')}
           />
         )}

@@ -24,7 +24,6 @@ export const TrophiesScreen = ({navigation}: ScreenProps<'Trophies'>) => {
           </Txt>
           <PillButton
             label="Unlock with Pro"
-            icon="lock-open-outline"
             onPress={() => navigation.navigate('Paywall')}
           />
         </Card>

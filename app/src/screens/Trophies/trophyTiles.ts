@@ -1,4 +1,4 @@
-import {formatInstant, TROPHIES, TROPHY_KINDS} from '@workout-partner/domain';
+import {TROPHIES, TROPHY_KINDS} from '@workout-partner/domain';
 import type {Trophy, TrophyKind} from '@workout-partner/domain';
 import type {IconName, Tile} from '../../components';
 
@@ -12,16 +12,10 @@ const ICONS: Record<TrophyKind, IconName> = {
 };
 
 /** A tile for every trophy, locked unless it is among those earned. */
-export const trophyTiles = (earned: readonly Trophy[], zone: string): Tile[] =>
-  TROPHY_KINDS.map(kind => {
-    const {title, criteria} = TROPHIES[kind];
-    const trophy = earned.find(candidate => candidate.kind === kind);
-    const day =
-      trophy && formatInstant(Date.parse(trophy.earnedAt), zone, 'D MMM YYYY');
-    return {
-      icon: ICONS[kind],
-      label: title,
-      detail: day ? `${criteria}\nEarned ${day}` : criteria,
-      locked: !trophy,
-    };
-  });
+export const trophyTiles = (earned: readonly Trophy[]): Tile[] =>
+  TROPHY_KINDS.map(kind => ({
+    icon: ICONS[kind],
+    label: TROPHIES[kind].title,
+    detail: TROPHIES[kind].criteria,
+    locked: !earned.some(trophy => trophy.kind === kind),
+  }));

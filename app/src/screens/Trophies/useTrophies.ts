@@ -5,7 +5,7 @@ import {useTrophiesQuery} from '../../services/trophies.api';
 import {trophyTiles} from './trophyTiles';
 
 export const useTrophies = () => {
-  const {home, pro, refresh} = useHome();
+  const {pro, refresh} = useHome();
   const {data, error, isFetching, refetch} = useTrophiesQuery(undefined, {
     skip: !pro,
   });
@@ -13,7 +13,7 @@ export const useTrophies = () => {
   return {
     ...useConnection(),
     pro,
-    tiles: earned && home?.duo && trophyTiles(earned, home.duo.timezone),
+    tiles: earned && trophyTiles(earned),
     error: error && !isFetching ? errorMessage(error) : null,
     refresh: () => Promise.all([refresh(), pro && refetch()]),
   };

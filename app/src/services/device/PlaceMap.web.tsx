@@ -55,7 +55,7 @@ export const PlaceMap = ({centre, pin, onPin, tint, style}: PlaceMapProps) => {
           fontFamily="sans-serif"
           fontSize={12}
           fill="#3C4650">
-          Apple Maps on an iPhone. Each square is 100 m.
+          Apple Maps on iPhone. A square is 100 m.
         </text>
       </svg>
     </View>
