@@ -19,3 +19,8 @@ body,
 [aria-modal] :empty:not(input, textarea) {
   outline: none;
 }
+
+/* As on iOS, a multiline field starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}

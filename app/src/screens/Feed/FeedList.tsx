@@ -1,7 +1,13 @@
 import {memo, useCallback, useState} from 'react';
 import type {Ref} from 'react';
-import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
-import type {FlatListProps} from 'react-native';
+import {
+  FlatList,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import type {FlatListProps, ScrollViewProps} from 'react-native';
 import {useScreenPadding} from '../../components';
 import type {FeedRow} from '../../services/feed/feedRows';
 import {radius, space} from '../../utils/sizes';
@@ -27,6 +33,15 @@ const Row = memo(({row, scene}: RowProps) => (
   </View>
 ));
 
+// Keeps the page still when a row above it goes or changes height. Given to the scroll view, not the list,
+// which would skip the header: at the top the header is what stays still, so that a new row comes into view.
+const drawScrollView = (scrollView: ScrollViewProps) => (
+  <ScrollView
+    {...scrollView}
+    maintainVisibleContentPosition={{minIndexForVisible: 0}}
+  />
+);
+
 interface FeedListProps extends Omit<
   FlatListProps<FeedRow>,
   'data' | 'renderItem'
@@ -47,7 +62,7 @@ export const FeedList = ({
   ...list
 }: FeedListProps) => {
   const palette = usePalette();
-  const padding = useScreenPadding();
+  const {paddingTop, paddingBottom} = useScreenPadding();
   const [refreshing, setRefreshing] = useState(false);
 
   const refresh = async () => {
@@ -72,6 +87,9 @@ export const FeedList = ({
         paging.hasOlder && !paging.olderError && paging.loadOlder()
       }
       onEndReachedThreshold={2}
+      renderScrollComponent={drawScrollView}
+      ListHeaderComponent={<View />}
+      ListHeaderComponentStyle={{paddingTop}}
       ListFooterComponent={<FeedEnd {...paging} />}
       refreshControl={
         <RefreshControl
@@ -83,7 +101,7 @@ export const FeedList = ({
       }
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[padding, contentContainerStyle]}
+      contentContainerStyle={[{paddingBottom}, contentContainerStyle]}
       {...list}
     />
   );

@@ -67,7 +67,7 @@ export const FeedScreen = ({navigation, route}: ScreenProps<'Feed'>) => {
           <NewItemsPill count={place.heldCount} onPress={place.showNewest} />
         )}
       </View>
-      <MessageBox partnerName={partnerName(scene.partner)} />
+      <MessageBox />
       <ConfirmModal {...modal} />
     </Screen>
   );

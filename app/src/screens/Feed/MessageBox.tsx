@@ -7,13 +7,9 @@ import {sizes, space} from '../../utils/sizes';
 import {themedStyles} from '../../utils/theme';
 import {useMessageDraft} from './useMessageDraft';
 
-interface MessageBoxProps {
-  partnerName: string;
-}
-
 const COUNTER_FROM = TEXT_RULES.message.max - 100;
 
-export const MessageBox = ({partnerName}: MessageBoxProps) => {
+export const MessageBox = () => {
   const styles = useStyles();
   const {text, change, problem, sendable, send} = useMessageDraft();
   const {progress} = useReanimatedKeyboardAnimation();
@@ -28,7 +24,7 @@ export const MessageBox = ({partnerName}: MessageBoxProps) => {
           <PillField
             label="Message"
             labelHidden
-            placeholder={`Message ${partnerName}`}
+            placeholder="Write a message"
             multiline
             value={text}
             onChangeText={change}

@@ -6,6 +6,7 @@ import {radius, space} from '../../utils/sizes';
 import {themedStyles} from '../../utils/theme';
 import {authorOf} from './scene';
 import type {Scene} from './scene';
+import {pendingStanding} from './standing';
 import {UnsentNotice} from './UnsentNotice';
 
 interface MessageBubbleProps {
@@ -17,7 +18,12 @@ export const MessageBubble = ({message, scene}: MessageBubbleProps) => {
   const styles = useStyles();
   const {text, createdAt, pending} = message;
   const {who, name} = authorOf(scene, message.userId);
-  const unsent = pending?.state === 'refused' ? 'Not sent' : 'Pending';
+  const note = pending
+    ? pendingStanding(pending)
+    : {
+        label: timeWording(createdAt, scene.today, scene.zone),
+        colour: 'muted' as const,
+      };
   return (
     <View role="article" style={[styles.bubble, styles[who]]}>
       <View style={styles.byline}>
@@ -28,8 +34,8 @@ export const MessageBubble = ({message, scene}: MessageBubbleProps) => {
           style={styles.name}>
           {name}
         </Txt>
-        <Txt variant="caption" colour={pending ? 'warning' : 'muted'}>
-          {pending ? unsent : timeWording(createdAt, scene.today, scene.zone)}
+        <Txt variant="caption" colour={note.colour}>
+          {note.label}
         </Txt>
       </View>
       <Txt selectable>{text}</Txt>

@@ -27,6 +27,10 @@ export const Reactions = ({session, scene}: ReactionsProps) => {
         const givers = giversOf(emoji);
         const mine = givers.some(({who}) => who === 'me');
         const given = `${emoji} from ${givers.map(({name}) => name).join(' and ')}`;
+        const disc = [
+          styles.disc,
+          mine ? styles.mine : givers.length > 0 && styles.theirs,
+        ];
         const face = (
           <>
             <Txt variant="title" fitted>
@@ -47,7 +51,7 @@ export const Reactions = ({session, scene}: ReactionsProps) => {
                 accessible
                 role="img"
                 aria-label={given}
-                style={[styles.disc, styles.given]}>
+                style={disc}>
                 {face}
               </View>
             )
@@ -58,8 +62,9 @@ export const Reactions = ({session, scene}: ReactionsProps) => {
             key={emoji}
             aria-label={givers.length > 0 ? given : `React with ${emoji}`}
             accessibilityHint={mine ? 'Takes your reaction back' : undefined}
+            disabled={!!session.pending}
             onPress={() => live.react(session.id, mine ? null : emoji)}
-            style={[styles.disc, givers.length > 0 && styles.given]}>
+            style={disc}>
             {face}
           </Tappable>
         );
@@ -82,7 +87,8 @@ const useStyles = themedStyles(palette =>
       borderColor: palette.clear,
       backgroundColor: palette.well,
     },
-    given: {borderColor: palette.link, backgroundColor: palette.tint},
+    mine: {borderColor: palette.link, backgroundColor: palette.tint},
+    theirs: {borderColor: palette.partner},
     giver: {
       position: 'absolute',
       top: -space.sm,

@@ -11,7 +11,6 @@ import {authorOf} from './scene';
 import type {Scene} from './scene';
 import {SessionPhoto} from './SessionPhoto';
 import {UnsentNotice} from './UnsentNotice';
-import {UploadBar} from './UploadBar';
 import {Verdict} from './Verdict';
 
 interface SessionCardProps {
@@ -38,7 +37,6 @@ export const SessionCard = ({session, scene}: SessionCardProps) => {
       ) : (
         <NoPhotoBanner session={session} />
       )}
-      {pending && <UploadBar sessionId={session.id} />}
       <View style={styles.body}>
         <View style={styles.byline}>
           <Avatar name={author.displayName} uri={avatar.uri} who={author.who} />

@@ -7,6 +7,7 @@ import {photoShape} from '../../utils/photoShape';
 import type {ScreenProps} from '../../utils/routes';
 import {space} from '../../utils/sizes';
 import {StandingChip} from './StandingChip';
+import {UploadBar} from './UploadBar';
 
 interface SessionPhotoProps {
   session: SessionRow;
@@ -46,6 +47,7 @@ export const SessionPhoto = ({session, label}: SessionPhotoProps) => {
       )}
       <View style={styles.corner}>
         <StandingChip session={session} />
+        {session.pending && <UploadBar sessionId={session.id} />}
       </View>
     </View>
   );
@@ -55,7 +57,8 @@ const styles = StyleSheet.create({
   corner: {
     position: 'absolute',
     right: space.md,
-    bottom: space.md,
+    top: space.md,
+    gap: space.xs,
     pointerEvents: 'none',
   },
 });

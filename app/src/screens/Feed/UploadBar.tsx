@@ -1,13 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {useUploadProgress} from '../../hooks/useUploadProgress';
-import {space} from '../../utils/sizes';
+import {radius, space} from '../../utils/sizes';
 import {themedStyles} from '../../utils/theme';
 
 interface UploadBarProps {
   sessionId: string;
 }
 
-/** Lies over the photo's lower edge, so that the card keeps its height when it goes. */
 export const UploadBar = ({sessionId}: UploadBarProps) => {
   const styles = useStyles();
   const fraction = useUploadProgress(sessionId);
@@ -29,11 +28,17 @@ export const UploadBar = ({sessionId}: UploadBarProps) => {
   );
 };
 
-const HEIGHT = 1.5 * space.xs;
-
 const useStyles = themedStyles(palette =>
   StyleSheet.create({
-    track: {height: HEIGHT, marginTop: -HEIGHT, backgroundColor: palette.scrim},
-    done: {height: HEIGHT, backgroundColor: palette.me},
+    track: {
+      padding: 2,
+      borderRadius: radius.pill,
+      backgroundColor: palette.card,
+    },
+    done: {
+      height: space.sm,
+      borderRadius: radius.pill,
+      backgroundColor: palette.link,
+    },
   }),
 );

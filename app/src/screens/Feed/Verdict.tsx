@@ -39,5 +39,5 @@ export const Verdict = ({onValidate, onReject}: VerdictProps) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-  button: {flexGrow: 1},
+  button: {flexGrow: 1, minWidth: '45%'},
 });

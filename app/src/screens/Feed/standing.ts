@@ -1,5 +1,5 @@
 import type {IconName} from '../../components';
-import type {SessionRow} from '../../services/feed/feedRows';
+import type {Pending, SessionRow} from '../../services/feed/feedRows';
 import type {Colour} from '../../utils/colours';
 
 interface Standing {
@@ -7,6 +7,11 @@ interface Standing {
   icon: IconName;
   colour: Colour;
 }
+
+export const pendingStanding = ({state}: Pending): Standing =>
+  state === 'refused'
+    ? {label: 'Not sent', icon: 'alert-circle', colour: 'danger'}
+    : {label: 'Pending', icon: 'cloud-upload', colour: 'warning'};
 
 /** What a session is worth towards its author's goal. */
 export const standingOf = ({
@@ -16,9 +21,7 @@ export const standingOf = ({
   pending,
 }: SessionRow): Standing => {
   if (pending) {
-    return pending.state === 'refused'
-      ? {label: 'Not sent', icon: 'alert-circle', colour: 'danger'}
-      : {label: 'Pending', icon: 'cloud-upload', colour: 'warning'};
+    return pendingStanding(pending);
   }
   if (late) {
     return {label: 'Arrived too late', icon: 'clock-alert', colour: 'muted'};

@@ -6,11 +6,10 @@ import type {
 } from 'react-native';
 import {useScreenPadding} from '../../components';
 import type {FeedRow} from '../../services/feed/feedRows';
+import {radius} from '../../utils/sizes';
 
 /** Scrolled no further than this, the reader is at the top and sees new rows as they come. */
-const TOP_ZONE = 24;
-/** Keeps the page still when a row above it is deleted or changes height. */
-const STEADY = {minIndexForVisible: 0, autoscrollToTopThreshold: TOP_ZONE};
+const TOP_ZONE = radius.header;
 /** Long enough for the list to draw and measure its next batch of rows. */
 const MEASURE_MS = 100;
 
@@ -105,7 +104,6 @@ export const useReadingPlace = (rows: readonly FeedRow[]) => {
       onScroll,
       onScrollToIndexFailed,
       scrollEventThrottle: 16,
-      maintainVisibleContentPosition: STEADY,
     },
   };
 };

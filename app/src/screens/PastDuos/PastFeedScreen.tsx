@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   Card,
   ConfirmModal,
@@ -30,10 +30,22 @@ export const PastFeedScreen = ({
   const {offline} = useConnection();
 
   const about = (
-    <Card title={spanWording(duo)} style={styles.about}>
-      <Txt colour="muted">
-        Best streak: {plural(duo.bestStreak, 'week')}. This history is
-        read-only, but you can still delete your own sessions.
+    <Card style={styles.about}>
+      <View>
+        <Txt role="heading" variant="heading">
+          {partnerName(scene.partner)}
+        </Txt>
+        <Txt variant="caption" colour="muted">
+          {spanWording(duo)}
+        </Txt>
+        {duo.bestStreak > 0 && (
+          <Txt variant="caption" colour="muted">
+            Best streak: {plural(duo.bestStreak, 'week')}
+          </Txt>
+        )}
+      </View>
+      <Txt>
+        This history is read-only. You can still delete your own sessions.
       </Txt>
       {lastClosedWeek && (
         <LinkRow
@@ -66,7 +78,7 @@ export const PastFeedScreen = ({
 
   return (
     <Screen
-      title={partnerName(scene.partner)}
+      title="Past duo"
       layout="fixed"
       onBack={navigation.goBack}
       offline={offline && !!rows}>
