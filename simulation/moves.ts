@@ -141,7 +141,9 @@ export const MISHAPS = {
   silentSocket: (_, {link}) =>
     link.sockets.forEach(socket => (socket.silent = true)),
   cutSocket: (_, {link}) => link.sockets.forEach(socket => socket.cut()),
-  backgroundWake: (_, {phone}) => void phone.emit('wake'),
+  backgroundWake(_, {phone}) {
+    void phone.emit('wake');
+  },
 
   async tokenRefused({server}, member) {
     const {credentials} = member.phone;

@@ -171,7 +171,7 @@ export const createLink = ({time, server, dice, count, tamper}) => {
 
     return {
       send: text =>
-        void time.after(latency(), async () => {
+        time.after(latency(), async () => {
           if (link.up && !pipe.silent && link.sockets.has(pipe)) {
             webSocket.send(text);
             await server.flush();

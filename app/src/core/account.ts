@@ -7,7 +7,7 @@ import {sweepPhotos} from '../services/photos/sweepPhotos';
 import type {Ports} from '../services/ports.types';
 import type {Occupancy} from './occupancy';
 
-export type SignInOutcome = 'done' | 'cancelled' | 'unreachable' | 'refused';
+type SignInOutcome = 'done' | 'cancelled' | 'unreachable' | 'refused';
 
 const END_TOKEN_AGAIN_MS = 30_000;
 

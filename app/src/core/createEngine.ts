@@ -1,3 +1,4 @@
+import {serverNow} from '../services/clock';
 import type {Ports} from '../services/ports.types';
 import {createAccount} from './account';
 import {createStore} from './createStore';
@@ -17,8 +18,7 @@ export const createEngine = (ports: Ports) => {
     account,
     /** The signed-in user's services. */
     user,
-    /** Server time. */
-    now: () => ports.phoneTime() + store.getState().clockOffset,
+    now: () => serverNow(ports, store.getState()),
 
     /** Resolves once the caches and the sign-in have been read. It waits on no network call. */
     start(): Promise<void> {

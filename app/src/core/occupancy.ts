@@ -1,7 +1,6 @@
 import type {Persistor} from 'redux-persist';
 import {api} from '../services/api';
 import {signedIn, signedOut} from '../services/auth.slice';
-import {clockTicked} from '../services/clock.slice';
 import type {Credentials} from '../services/device/keychain.types';
 import {sweepPhotos} from '../services/photos/sweepPhotos';
 import type {Ports} from '../services/ports.types';
@@ -59,11 +58,10 @@ export const createOccupancy = (
 
   const moveIn = (credentials: Credentials, suggestedName: string | null) => {
     const {userId} = credentials;
-    const {userId: cachedFor, clockOffset} = store.getState();
+    const cachedFor = store.getState().userId;
     if (cachedFor !== null && cachedFor !== userId) {
       clearOutsideTheApp().forEach(step => step.catch(report));
     }
-    store.dispatch(clockTicked(ports.phoneTime() + clockOffset));
     store.dispatch(signedIn({userId, suggestedName}));
     const {scope, end} = openUserScope(ports, store, credentials, vacate);
     occupant = {credentials, services: createUserServices(scope), end};

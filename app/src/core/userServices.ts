@@ -96,7 +96,6 @@ export const createUserServices = (scope: UserScope) => {
 
   return {
     request: scope.request,
-    now: clock.now,
     refresh,
     loadOlder,
     photos,

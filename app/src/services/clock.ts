@@ -1,11 +1,15 @@
 import {MINUTE_MS} from '@workout-partner/domain';
 import type {Instant} from '@workout-partner/domain';
+import type {RootState} from '../core/createStore';
 import {clockCorrected, clockTicked} from './clock.slice';
-import type {Cancel, UserScope} from './ports.types';
+import type {Cancel, Ports, UserScope} from './ports.types';
 
 const TOLERANCE_MS = 500;
 
 export type ServerClock = ReturnType<typeof createServerClock>;
+
+export const serverNow = (ports: Ports, state: RootState): Instant =>
+  ports.phoneTime() + state.clockOffset;
 
 export const createServerClock = ({
   ports,
@@ -15,7 +19,7 @@ export const createServerClock = ({
 }: UserScope) => {
   let cancelTick: Cancel | undefined;
 
-  const now = (): Instant => ports.phoneTime() + getState().clockOffset;
+  const now = () => serverNow(ports, getState());
 
   /** Now, and then on the minute, which is when days and weeks end. */
   const tick = () => {

@@ -115,9 +115,8 @@ export const createFakePhone = ({
         }
       };
     const {transport, socket, download} = network(own, phone);
-    const writeFile = disk(
-      'writeFile',
-      (name, bytes) => void phone.files.set(name, bytes),
+    const writeFile = disk('writeFile', (name, bytes) =>
+      phone.files.set(name, bytes),
     );
 
     return {
@@ -125,11 +124,8 @@ export const createFakePhone = ({
       socket,
       storage: {
         getItem: disk('getItem', key => phone.storage.get(key) ?? null),
-        setItem: disk(
-          'setItem',
-          (key, value) => void phone.storage.set(key, value),
-        ),
-        removeItem: disk('removeItem', key => void phone.storage.delete(key)),
+        setItem: disk('setItem', (key, value) => phone.storage.set(key, value)),
+        removeItem: disk('removeItem', key => phone.storage.delete(key)),
         getAllKeys: disk('getAllKeys', () => [...phone.storage.keys()].sort()),
       },
       photoFiles: {
@@ -138,8 +134,8 @@ export const createFakePhone = ({
           phone.files.has(name) ? folder() + name : null,
         ),
         copyIn: (name, uri) => writeFile(name, phone.shots.get(uri)),
-        remove: disk('removeFile', name => void phone.files.delete(name)),
-        release: disk('release', uri => void phone.shots.delete(uri)),
+        remove: disk('removeFile', name => phone.files.delete(name)),
+        release: disk('release', uri => phone.shots.delete(uri)),
         async download(name, path, token) {
           const {status, bytes} = await download(path, token);
           await (status === 200 && writeFile(name, bytes));
@@ -150,9 +146,9 @@ export const createFakePhone = ({
         read: disk('readKeychain', () => phone.credentials),
         save: disk(
           'saveKeychain',
-          credentials => void (phone.credentials = credentials),
+          credentials => (phone.credentials = credentials),
         ),
-        clear: disk('clearKeychain', () => void (phone.credentials = null)),
+        clear: disk('clearKeychain', () => (phone.credentials = null)),
       },
       appleSignIn: {
         request: async () =>
@@ -187,9 +183,9 @@ export const createFakePhone = ({
         onReceive: listen('push'),
       },
       crashReports: {record: error => phone.crashes.push(error)},
-      geofences: {replace: async () => void phone.cleared.push('geofences')},
+      geofences: {replace: async () => phone.cleared.push('geofences')},
       localNotifications: {
-        clear: async () => void phone.cleared.push('notifications'),
+        clear: async () => phone.cleared.push('notifications'),
       },
       widget: {show: snapshot => (phone.widget = snapshot)},
       navigate: (...destination) => phone.opened.push(destination),

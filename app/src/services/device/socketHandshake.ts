@@ -1,2 +1,11 @@
+// The third argument is React Native's own, and the browser's types lack it.
+type WebSocketWithHeaders = new (
+  address: string,
+  protocols: null,
+  options: {headers: Record<string, string>},
+) => WebSocket;
+
 export const socketHandshake = (address: string, token: string) =>
-  new WebSocket(address, null, {headers: {Authorization: `Bearer ${token}`}});
+  new (WebSocket as WebSocketWithHeaders)(address, null, {
+    headers: {Authorization: `Bearer ${token}`},
+  });

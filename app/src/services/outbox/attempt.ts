@@ -19,7 +19,7 @@ const PHOTO_MISSING = 'The photo is no longer on this phone';
 export const createAttempt = (
   {ports, dispatch, request, getState}: UserScope,
   queue: Queue,
-  photos: Pick<PhotoCache, 'locate'>,
+  photos: Pick<PhotoCache, 'locate' | 'evict'>,
   refresh: () => void,
 ): Attempt => {
   const refuse = (item: OutboxItem, reason: string) => {
@@ -36,6 +36,10 @@ export const createAttempt = (
     const gone = !answer || 'deleted' in answer;
     dispatch(gone ? sessionRemoved(item.id) : itemArrived(answer));
     queue.finish(item);
+    if (gone) {
+      // A launch keeps the photo of every record, a deletion's too.
+      photos.evict(item.id);
+    }
     // The answer holds no rings, and the event that does may never come.
     const {rings, answer: home} = getState().home;
     if (

@@ -5,6 +5,8 @@ import {photoFileName, selectPhotoNames} from './photoNames';
 
 const MAX_PHOTOS = 150;
 const PREFETCHED = 3;
+// Long enough for the card of a session that has gone to leave the screen.
+const CARD_LEAVES_MS = 500;
 
 export interface PhotoState {
   /** A local address. */
@@ -21,7 +23,6 @@ interface Entry {
   loading: boolean;
   failures: number;
   cancelRetry?: Cancel;
-  viewers: Set<() => void>;
 }
 
 export type PhotoCache = ReturnType<typeof createPhotoCache>;
@@ -32,6 +33,7 @@ export const createPhotoCache = (scope: UserScope) => {
   const {photoFiles} = ports;
   /** By name, least recently wanted first. */
   const entries = new Map<string, Entry>();
+  const viewers = new Set<{key: string; onChange: () => void}>();
 
   const nameOf = (key: string) => selectPhotoNames(getState()).get(key) ?? key;
   const fileOf = (name: string) => photoFileName(userId, name);
@@ -43,9 +45,12 @@ export const createPhotoCache = (scope: UserScope) => {
       item => item.id === name && item.type === 'session',
     );
 
+  const isViewed = (name: string) =>
+    [...viewers].some(({key}) => nameOf(key) === name);
+
   const show = (entry: Entry, state: PhotoState) => {
     entry.state = state;
-    entry.viewers.forEach(viewer => viewer());
+    viewers.forEach(({onChange}) => onChange());
   };
 
   const drop = (name: string) => {
@@ -61,16 +66,15 @@ export const createPhotoCache = (scope: UserScope) => {
       state: NO_PHOTO,
       loading: false,
       failures: 0,
-      viewers: new Set(),
     };
     entry.key = key;
     entries.delete(name);
     entries.set(name, entry);
-    for (const [oldest, {viewers}] of entries) {
+    for (const oldest of entries.keys()) {
       if (entries.size <= MAX_PHOTOS) {
         break;
       }
-      if (viewers.size === 0 && !isQueued(oldest)) {
+      if (oldest !== name && !isViewed(oldest) && !isQueued(oldest)) {
         drop(oldest);
       }
     }
@@ -112,7 +116,7 @@ export const createPhotoCache = (scope: UserScope) => {
       show(entry, entry.failures > 1 ? FAILED : NO_PHOTO);
       if (
         entries.get(name) === entry &&
-        (entry.viewers.size > 0 || entry.failures === 1)
+        (isViewed(name) || entry.failures === 1)
       ) {
         entry.cancelRetry = scope.after(
           backoffMs(entry.failures, ports.random),
@@ -127,7 +131,6 @@ export const createPhotoCache = (scope: UserScope) => {
   const want = (key: string) => {
     const {name, entry} = entryFor(key);
     void load(name, entry);
-    return entry;
   };
 
   const prefetch = () => {
@@ -142,10 +145,16 @@ export const createPhotoCache = (scope: UserScope) => {
       .forEach(want);
   };
 
+  const wantViewed = () => viewers.forEach(({key}) => want(key));
+
   scope.watch(selectPhotoNames, (names, before) => {
     const shown = new Set(names.values());
     new Set(before.values()).forEach(name => shown.has(name) || drop(name));
     prefetch();
+    // A photo can stay open on screen after the feed has let go of it.
+    if ([...viewers].some(({key}) => !entries.has(nameOf(key)))) {
+      scope.after(CARD_LEAVES_MS, wantViewed);
+    }
   });
 
   return {
@@ -157,9 +166,10 @@ export const createPhotoCache = (scope: UserScope) => {
 
     /** Fetches the photo, and keeps it and keeps trying for as long as it is viewed. */
     view(key: string, onChange: () => void): Unsubscribe {
-      const {viewers} = want(key);
-      viewers.add(onChange);
-      return () => viewers.delete(onChange);
+      const viewer = {key, onChange};
+      viewers.add(viewer);
+      want(key);
+      return () => viewers.delete(viewer);
     },
 
     async seed(key: string, sourceUri: string) {
@@ -181,9 +191,7 @@ export const createPhotoCache = (scope: UserScope) => {
 
     /** For when the network is back. */
     resume() {
-      entries.forEach(
-        (entry, name) => entry.viewers.size > 0 && load(name, entry),
-      );
+      wantViewed();
       prefetch();
     },
   };

@@ -1,0 +1,108 @@
+import {
+  changes,
+  created,
+  deleted,
+  page,
+  session,
+  sessions,
+} from '../../core/testing/answers';
+import {
+  cut,
+  hang,
+  heldRoute,
+  refuse,
+  signedInPhone,
+} from '../../core/testing/scriptedPhone';
+
+const withPhotos = (count: number) => ({
+  page: () =>
+    page(sessions(1, count, position => ({photoKey: `key-${position}`}))),
+});
+const view = (app, key) => app.finish(app.photos().view(key, () => {}));
+
+test('a photo is downloaded once, however many look, and is there offline after a relaunch', async () => {
+  const app = await signedInPhone(withPhotos(1));
+  await Promise.all([view(app, 'key-1'), view(app, 'key-1')]);
+  app.server.reachable = false;
+  await app.relaunch();
+  await view(app, 'key-1');
+  expect([app.photos().read('key-1').uri, app.sent('photo').length]).toEqual([
+    'file:///container-2/ana.session-1.jpg',
+    1,
+  ]);
+});
+
+test('a viewed photo that fails says so, and comes by itself later', async () => {
+  const app = await signedInPhone({photo: cut});
+  await view(app, 'avatar');
+  await app.time.advance(5000);
+  expect(app.photos().read('avatar')).toEqual({uri: null, failed: true});
+  app.routes.photo = app.usual.photo;
+  await app.time.advance(30_000);
+  expect(app.photos().read('avatar').uri).not.toBeNull();
+});
+
+test('a photo that the server does not have is not asked for again until a tap', async () => {
+  const app = await signedInPhone({photo: refuse('not_found')});
+  await view(app, 'gone');
+  await app.time.advance(120_000);
+  expect([app.photos().read('gone').failed, app.sent('photo').length]).toEqual([
+    true,
+    1,
+  ]);
+  await app.photos().retry('gone');
+  expect(app.sent('photo')).toHaveLength(2);
+});
+
+test('a tap on a queued photo never removes it', async () => {
+  const app = await signedInPhone({log: hang});
+  await app.log();
+  const [{photoKey}] = app.rows();
+  await app.photos().retry(photoKey);
+  expect(app.phone.read(app.photos().read(photoKey).uri)).toBeDefined();
+});
+
+test("a deleted session's photo goes, by event, by catch-up, or on its way down", async () => {
+  const app = await signedInPhone(withPhotos(2));
+  expect(app.phone.files.size).toBe(2);
+  const slow = (app.routes.photo = heldRoute());
+  await app.hear(
+    deleted('session-1', 3),
+    created(session(4, {photoKey: 'key-4'})),
+  );
+  app.routes.changes = () =>
+    changes({removed: ['session-2', 'session-4'], version: 6});
+  await app.phone.engine.user().refresh();
+  await app.finish(slow.release(app.usual.photo()));
+  expect(app.phone.files.size).toBe(0);
+});
+
+test('the cache is bounded, and never gives up a photo that is queued or on screen', async () => {
+  const app = await signedInPhone({...withPhotos(400), log: hang});
+  await app.log();
+  await view(app, 'key-1');
+  for (let position = 2; position <= 400; position++) {
+    (await view(app, `key-${position}`))();
+  }
+  expect(app.phone.files.size).toBe(150);
+  expect([...app.phone.files.keys()]).toEqual(
+    expect.arrayContaining([
+      `ana.${app.rows()[0].id}.jpg`,
+      'ana.session-1.jpg',
+    ]),
+  );
+  await app.relaunch();
+  expect(app.phone.files.size).toBeLessThanOrEqual(91);
+});
+
+test('a photo that stays open when the feed loads afresh without it comes back', async () => {
+  const app = await signedInPhone(withPhotos(1));
+  await view(app, 'key-1');
+  Object.assign(app.routes, {
+    changes: refuse('cursor_stale'),
+    page: () => page(),
+  });
+  await app.phone.engine.user().refresh();
+  await app.time.advance(1000);
+  expect(app.phone.read(app.photos().read('key-1').uri)).toBeDefined();
+});
