@@ -5,6 +5,7 @@ import {usePhoto} from '../../hooks/usePhoto';
 import type {SessionRow} from '../../services/feed/feedRows';
 import {timeWording} from '../../utils/dateWording';
 import {space} from '../../utils/sizes';
+import {themedStyles} from '../../utils/theme';
 import {NoPhotoBanner} from './NoPhotoBanner';
 import {Reactions} from './Reactions';
 import {authorOf} from './scene';
@@ -22,13 +23,14 @@ export const SessionCard = ({session, scene}: SessionCardProps) => {
   const {sport, caption, photoKey, loggedAt, day, pending} = session;
   const {zone, today, live} = scene;
   const author = authorOf(scene, session.userId);
+  const styles = useStyles();
   const avatar = usePhoto(author.avatarKey);
   const mine = author.who === 'me';
   const heldUp = pending && pending.state !== 'queued';
   const backdated = day !== dayAt(Date.parse(loggedAt), zone);
 
   return (
-    <Card flush role="article">
+    <Card flush role="article" style={styles.rim}>
       {photoKey ? (
         <SessionPhoto
           session={session}
@@ -89,10 +91,14 @@ export const SessionCard = ({session, scene}: SessionCardProps) => {
   );
 };
 
-const styles = StyleSheet.create({
-  body: {padding: space.lg, gap: space.md},
-  byline: {flexDirection: 'row', alignItems: 'center', gap: space.md},
-  words: {flex: 1},
-  when: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
-  name: {flexShrink: 1},
-});
+const useStyles = themedStyles(palette =>
+  StyleSheet.create({
+    // Or a photo of sky runs into the backdrop.
+    rim: {borderWidth: 3, borderColor: palette.card},
+    body: {padding: space.lg, gap: space.md},
+    byline: {flexDirection: 'row', alignItems: 'center', gap: space.md},
+    words: {flex: 1},
+    when: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
+    name: {flexShrink: 1},
+  }),
+);

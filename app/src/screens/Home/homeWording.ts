@@ -11,7 +11,7 @@ export const toGoWording = (member: Member): string =>
 
 export const lastTrainedWording = ({days}: Member, today: Day): string => {
   const last = days.at(-1);
-  return last ? dayWording(last, today) : 'Not yet';
+  return last ? dayWording(last, today) : 'Not this week';
 };
 
 /** What is at stake, or else the next step towards having something at stake. */
