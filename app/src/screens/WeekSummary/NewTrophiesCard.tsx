@@ -13,7 +13,7 @@ export const NewTrophiesCard = ({
     const earners = [{...mine, displayName: 'You'}, theirs].filter(({userId}) =>
       trophies.some(trophy => trophy.kind === kind && trophy.userId === userId),
     );
-    const detail = earners.map(earner => earner.displayName).join(' and ');
+    const detail = earners.length > 1 ? 'Both of you' : earners[0]?.displayName;
     return earners.length > 0
       ? {icon: 'trophy' as const, label: TROPHIES[kind].title, detail}
       : [];

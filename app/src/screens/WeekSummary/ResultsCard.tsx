@@ -13,6 +13,10 @@ const days = ({done, goal}: Result) => `${done} of ${plural(goal, 'day')}`;
 
 export const ResultsCard = ({week, settles}: ResultsCardProps) => {
   const {mine, theirs, settled} = week;
+  const verdict = ({met}: Result) => ({
+    title: met || settled ? 'Result' : 'Not yet final',
+    value: verdictWording(met),
+  });
   return (
     <Card>
       <Txt role="heading" variant="title" centred>
@@ -22,10 +26,7 @@ export const ResultsCard = ({week, settles}: ResultsCardProps) => {
         mine={{title: 'You', value: days(mine)}}
         theirs={{title: theirs.displayName, value: days(theirs)}}
       />
-      <FacingRow
-        mine={{title: 'Result', value: verdictWording(mine, settled)}}
-        theirs={{title: 'Result', value: verdictWording(theirs, settled)}}
-      />
+      <FacingRow mine={verdict(mine)} theirs={verdict(theirs)} />
       <Txt
         variant="heading"
         colour={week.streakWeeks > 0 ? 'success' : 'text'}

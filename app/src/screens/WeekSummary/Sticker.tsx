@@ -56,7 +56,7 @@ const MemberResult = ({result, settled, colour, x}: MemberResultProps) => {
         y={105}
         fontSize={13}
         fill={result.met ? palette.success : palette.muted}>
-        {verdictWording(result, settled)}
+        {verdictWording(result.met) + (result.met || settled ? '' : ' so far')}
       </Text>
     </G>
   );

@@ -27,7 +27,9 @@ export const StickerCard = ({week}: StickerCardProps) => {
         <Sticker week={week} size={width * SHARE_OF_WIDTH} />
       </View>
       <View aria-hidden style={styles.unseen}>
-        <Sticker ref={drawing} week={week} size={EXPORT_SIZE} />
+        <View style={styles.fullSize}>
+          <Sticker ref={drawing} week={week} size={EXPORT_SIZE} />
+        </View>
       </View>
       <PillButton
         label="Share sticker"
@@ -60,6 +62,7 @@ export const StickerCard = ({week}: StickerCardProps) => {
 
 const styles = StyleSheet.create({
   shown: {alignSelf: 'center'},
+  fullSize: {width: EXPORT_SIZE, height: EXPORT_SIZE},
   unseen: {
     position: 'absolute',
     width: 1,

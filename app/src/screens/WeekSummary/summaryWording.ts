@@ -20,12 +20,8 @@ export const seenBy = (summary: WeekSummary, userId: string): Week | null => {
   return {...summary, mine, theirs: {...theirs, displayName}};
 };
 
-export const verdictWording = ({met}: Result, settled: boolean): string => {
-  if (met) {
-    return 'Goal met';
-  }
-  return settled ? 'Missed' : 'Missed, not yet final';
-};
+export const verdictWording = (met: boolean): string =>
+  met ? 'Goal met' : 'Missed';
 
 export const outcomeWording = ({mine, theirs}: Week): string => {
   if (mine.met === theirs.met) {

@@ -1,4 +1,4 @@
-import {addWeeks, formatInstant} from '@workout-partner/domain';
+import {addWeeks, formatInstant, MINUTE_MS} from '@workout-partner/domain';
 import {useState} from 'react';
 import {useHome} from '../../hooks/useHome';
 import {phoneZone} from '../../services/device/phoneZone';
@@ -33,7 +33,8 @@ export const useWeekSummary = ({
     week: summary && home && !locked ? seenBy(summary, home.me.id) : null,
     settles: summary
       ? formatInstant(
-          Date.parse(summary.settlesAt),
+          // The last minute, since "Tuesday at 00:00" reads as a day more.
+          Date.parse(summary.settlesAt) - MINUTE_MS,
           phoneZone(),
           'dddd [at] HH:mm',
         )
