@@ -46,7 +46,7 @@ export const daysLeft = (now: Instant, zone: string): number =>
   7 - weekdayIndex(dayAt(now, zone));
 
 /** Whole days gone this week; in the duo's first week, since pairing. */
-export const elapsedDays = (duo: DuoCalendar, now: Instant): number => {
+const elapsedDays = (duo: DuoCalendar, now: Instant): number => {
   const today = dayAt(now, duo.timezone);
   return Math.min(weekdayIndex(today), daysBetween(pairingDay(duo), today));
 };

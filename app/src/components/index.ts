@@ -26,3 +26,4 @@ export type {Tile} from './TileGrid';
 export {ErrorBoundary} from './ErrorBoundary';
 export {AvatarField} from './AvatarField';
 export {LinkRow} from './LinkRow';
+export {NameField} from './NameField';

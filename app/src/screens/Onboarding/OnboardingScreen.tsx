@@ -3,8 +3,8 @@ import {
   Card,
   EmptyState,
   GoalStepper,
+  NameField,
   PillButton,
-  PillField,
   Screen,
 } from '../../components';
 import {STEPS, useOnboarding} from './useOnboarding';
@@ -38,14 +38,7 @@ export const OnboardingScreen = () => {
             uri={avatar?.uri ?? null}
             onPick={pickAvatar}
           />
-          <PillField
-            label="Name"
-            placeholder="What your partner calls you"
-            counter="displayName"
-            autoCapitalize="words"
-            autoCorrect={false}
-            textContentType="givenName"
-            returnKeyType="done"
+          <NameField
             value={form.values.displayName}
             onChangeText={form.handleChange('displayName')}
             error={form.touched.displayName && form.errors.displayName}

@@ -4,8 +4,8 @@ import {
   Card,
   ConfirmModal,
   GoalStepper,
+  NameField,
   PillButton,
-  PillField,
   Screen,
   Txt,
 } from '../../components';
@@ -34,13 +34,7 @@ const ProfileForm = ({home}: ProfileFormProps) => {
         busy={uploading}
         onPick={pickAvatar}
       />
-      <PillField
-        label="Name"
-        counter="displayName"
-        autoCapitalize="words"
-        autoCorrect={false}
-        textContentType="givenName"
-        returnKeyType="done"
+      <NameField
         value={form.values.displayName}
         onChangeText={form.handleChange('displayName')}
         error={form.errors.displayName}
