@@ -3,6 +3,7 @@ import {DAY_MS, toIso} from '@workout-partner/domain';
 import type {Instant} from '@workout-partner/domain';
 import type {Context} from '../context';
 import type {Db} from '../db/database';
+import {prepared} from '../db/prepared';
 import type {Write} from '../db/transact';
 
 export interface Caller {
@@ -15,15 +16,15 @@ const hashOf = (token: string): string =>
 
 const oldestLiveUse = (now: Instant): string => toIso(now - 365 * DAY_MS);
 
-const findToken = (db: Db, hash: string) =>
+const tokenByHash = prepared((db, {hash}: {hash: string}) =>
   db
     .selectFrom('tokens')
     .select(['userId', 'lastUsedAt'])
-    .where('hash', '=', hash)
-    .executeTakeFirst();
+    .where('hash', '=', hash),
+);
 
 export const isTokenAlive = async (db: Db, hash: string): Promise<boolean> =>
-  !!(await findToken(db, hash));
+  !!(await tokenByHash.first(db, {hash}));
 
 export const issueToken = async (
   {db, now}: Write,
@@ -43,7 +44,7 @@ export const callerOf = async (
 ): Promise<Caller | null> => {
   const tokenHash = hashOf(token);
   const now = clock.now();
-  const found = await findToken(database.db, tokenHash);
+  const found = await tokenByHash.first(database.db, {hash: tokenHash});
   if (!found || found.lastUsedAt < oldestLiveUse(now)) {
     return null;
   }

@@ -1,4 +1,5 @@
 import type {DuoEventBody} from '@workout-partner/domain';
+import {prepared} from '../db/prepared';
 import type {DuoRow} from '../db/tables';
 import type {Write} from '../db/transact';
 import {memberIdsOf} from './duos';
@@ -8,11 +9,15 @@ export interface DuoChange extends Write {
   duo: DuoRow;
 }
 
+const update = prepared((db, {id, ...fields}: Partial<DuoRow> & {id: string}) =>
+  db.updateTable('duos').set(fields).where('id', '=', id),
+);
+
 export const updateDuo = async (
   {db, duo}: DuoChange,
   fields: Partial<DuoRow>,
 ): Promise<void> => {
-  await db.updateTable('duos').set(fields).where('id', '=', duo.id).execute();
+  await update.run(db, {...fields, id: duo.id});
   Object.assign(duo, fields);
 };
 

@@ -1,6 +1,7 @@
 import {isPro, Refusal} from '@workout-partner/domain';
 import type {Duo, Instant} from '@workout-partner/domain';
 import type {Db} from '../db/database';
+import {prepared} from '../db/prepared';
 import type {DuoRow, UserRow} from '../db/tables';
 
 type Members = Record<'creatorId' | 'joinerId', string | null>;
@@ -41,25 +42,30 @@ export const duosOf = (db: Db, userId: string) =>
       row.or([row('creatorId', '=', userId), row('joinerId', '=', userId)]),
     );
 
-export const currentDuoOf = (
-  db: Db,
-  userId: string,
-): Promise<DuoRow | undefined> =>
+const duoByMember = prepared((db, {userId}: {userId: string}) =>
   db
     .selectFrom('users')
     .innerJoin('duos', 'duos.id', 'users.duoId')
     .selectAll('duos')
-    .where('users.id', '=', userId)
-    .executeTakeFirst();
+    .where('users.id', '=', userId),
+);
+
+export const currentDuoOf = (
+  db: Db,
+  userId: string,
+): Promise<DuoRow | undefined> => duoByMember.first(db, {userId});
+
+const usersByDuo = prepared((db, duo: Members) =>
+  db.selectFrom('users').selectAll().where('id', 'in', memberIdsOf(duo)),
+);
 
 /** The creator first. */
-export const usersOf = async (db: Db, duo: DuoRow): Promise<UserRow[]> => {
-  const users = await db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', 'in', memberIdsOf(duo))
-    .execute();
-  return users[0]?.id === duo.creatorId ? users : users.reverse();
+export const usersOf = async (
+  db: Db,
+  {creatorId, joinerId}: DuoRow,
+): Promise<UserRow[]> => {
+  const users = await usersByDuo.all(db, {creatorId, joinerId});
+  return users[0]?.id === creatorId ? users : users.reverse();
 };
 
 export const duoView = (duo: DuoRow, now: Instant): Duo => {

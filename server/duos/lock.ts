@@ -1,6 +1,7 @@
 import {Refusal} from '@workout-partner/domain';
 import {lockUser, readUser} from '../account/users';
 import type {Context} from '../context';
+import {prepared} from '../db/prepared';
 import type {DuoRow, UserRow} from '../db/tables';
 import {transact} from '../db/transact';
 import type {Write} from '../db/transact';
@@ -8,6 +9,14 @@ import {advanceDuo, isDue} from '../weeks/schedule';
 import type {DuoChange} from './change';
 import {activeOrRefuse, currentDuoOf, duosOf, isMember} from './duos';
 import type {ActiveDuo} from './duos';
+
+const bumpVersion = prepared((db, {duoId}: {duoId: string}) =>
+  db
+    .updateTable('duos')
+    .set(row => ({version: row('version', '+', 1)}))
+    .where('id', '=', duoId)
+    .returningAll(),
+);
 
 /**
  * Bumps the duo's change counter, which also makes its other writes wait, and does what time has made due,
@@ -17,12 +26,10 @@ export const lockDuo = async (
   write: Write,
   duoId: string,
 ): Promise<DuoChange> => {
-  const duo = await write.db
-    .updateTable('duos')
-    .set(row => ({version: row('version', '+', 1)}))
-    .where('id', '=', duoId)
-    .returningAll()
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  const duo = await bumpVersion.first(write.db, {duoId});
+  if (!duo) {
+    throw new Refusal('not_found');
+  }
   const change = {...write, duo};
   if (isDue(duo, write.now)) {
     await advanceDuo(change);

@@ -2,20 +2,24 @@ import {Refusal} from '@workout-partner/domain';
 import {z} from 'zod';
 import type {Context} from '../context';
 import type {Db} from '../db/database';
+import {prepared} from '../db/prepared';
 import {isMember} from '../duos/duos';
 import type {Api} from '../http/api';
+
+const duoByPhoto = prepared((db, {key}: {key: string}) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('duos', 'duos.id', 'sessions.duoId')
+    .select(['creatorId', 'joinerId'])
+    .where('photoKey', '=', key),
+);
 
 const maySee = async (
   db: Db,
   userId: string,
   key: string,
 ): Promise<boolean> => {
-  const duo = await db
-    .selectFrom('sessions')
-    .innerJoin('duos', 'duos.id', 'sessions.duoId')
-    .select(['creatorId', 'joinerId'])
-    .where('photoKey', '=', key)
-    .executeTakeFirst();
+  const duo = await duoByPhoto.first(db, {key});
   if (duo) {
     return isMember(duo, userId);
   }

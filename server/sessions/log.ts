@@ -11,6 +11,7 @@ import type {
   PhotoSession,
 } from '@workout-partner/domain';
 import type {Db} from '../db/database';
+import {prepared} from '../db/prepared';
 import {flag} from '../db/tables';
 import type {SessionRow} from '../db/tables';
 import type {Write} from '../db/transact';
@@ -32,6 +33,14 @@ import {
 
 type NewSession = HonourSession & Partial<PhotoSession & StoredPhoto>;
 
+const deletionById = prepared((db, {id}: {id: string}) =>
+  db.selectFrom('deletedSessions').select('userId').where('id', '=', id),
+);
+
+const insertSession = prepared((db, row: SessionRow) =>
+  db.insertInto('sessions').values(row),
+);
+
 /** The answer that this id has had before, if it has. */
 export const earlierAnswer = async (
   db: Db,
@@ -39,13 +48,7 @@ export const earlierAnswer = async (
   id: string,
 ): Promise<LoggedSession | undefined> => {
   const row = await findSession(db, id);
-  const earlier =
-    row ??
-    (await db
-      .selectFrom('deletedSessions')
-      .select('userId')
-      .where('id', '=', id)
-      .executeTakeFirst());
+  const earlier = row ?? (await deletionById.first(db, {id}));
   if (earlier && earlier.userId !== userId) {
     throw new Refusal('id_taken');
   }
@@ -104,7 +107,7 @@ export const logSession = async (
     return earlier;
   }
   const row = await rowFor(change, userId, input);
-  await db.insertInto('sessions').values(row).execute();
+  await insertSession.run(db, row);
   if (row.status === 'counted' && !row.extra) {
     await awardForDay(change, row);
   }

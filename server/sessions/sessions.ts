@@ -1,30 +1,32 @@
 import type {Session} from '@workout-partner/domain';
 import type {Db} from '../db/database';
+import {prepared} from '../db/prepared';
 import type {SessionRow} from '../db/tables';
 import type {DuoChange} from '../duos/change';
+
+type MemberDay = Pick<SessionRow, 'userId' | 'day' | 'duoId'>;
+
+const sessionById = prepared((db, {id}: {id: string}) =>
+  db.selectFrom('sessions').selectAll().where('id', '=', id),
+);
 
 export const findSession = (
   db: Db,
   id: string,
-): Promise<SessionRow | undefined> =>
-  db.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst();
+): Promise<SessionRow | undefined> => sessionById.first(db, {id});
 
 /** The sessions that count for the same member and day as `session`. */
-export const countedThatDay = (
-  db: Db,
-  {userId, day, duoId}: Pick<SessionRow, 'userId' | 'day' | 'duoId'>,
-) =>
+export const countedThatDay = (db: Db, {userId, day, duoId}: MemberDay) =>
   db
     .selectFrom('sessions')
     .where(row => row.and({userId, day, duoId, status: 'counted'}));
 
-export const isDayCounted = async (
-  ...day: Parameters<typeof countedThatDay>
-): Promise<boolean> =>
-  !!(await countedThatDay(...day)
-    .select('day')
-    .limit(1)
-    .executeTakeFirst());
+const oneCounted = prepared((db, day: MemberDay) =>
+  countedThatDay(db, day).select('day').limit(1),
+);
+
+export const isDayCounted = async (db: Db, day: MemberDay): Promise<boolean> =>
+  !!(await oneCounted.first(db, day));
 
 export const sessionView = (
   row: SessionRow,

@@ -5,8 +5,26 @@ import {
   weekOf,
 } from '@workout-partner/domain';
 import type {IsoWeek, TrophyKind} from '@workout-partner/domain';
-import type {SessionRow} from '../db/tables';
+import {prepared} from '../db/prepared';
+import type {SessionRow, Tables} from '../db/tables';
 import type {DuoChange} from '../duos/change';
+
+const insertTrophy = prepared((db, row: Tables['trophies']) =>
+  db
+    .insertInto('trophies')
+    .values(row)
+    .onConflict(conflict => conflict.doNothing()),
+);
+
+const daysTrained = prepared((db, {userId}: {userId: string}) =>
+  db
+    .selectFrom('sessions')
+    .select('day')
+    .distinct()
+    .where('userId', '=', userId)
+    .where('status', '=', 'counted')
+    .limit(DAYS_FOR_LAST_TROPHY),
+);
 
 /** A trophy is earned once, and never taken back. */
 export const award = async (
@@ -15,20 +33,14 @@ export const award = async (
   kinds: TrophyKind[],
   isoWeek: IsoWeek,
 ): Promise<void> => {
-  if (kinds.length > 0) {
-    await db
-      .insertInto('trophies')
-      .values(
-        kinds.map(kind => ({
-          userId,
-          kind,
-          duoId: duo.id,
-          isoWeek,
-          earnedAt: toIso(now),
-        })),
-      )
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
+  for (const kind of kinds) {
+    await insertTrophy.run(db, {
+      userId,
+      kind,
+      duoId: duo.id,
+      isoWeek,
+      earnedAt: toIso(now),
+    });
   }
 };
 
@@ -37,13 +49,6 @@ export const awardForDay = async (
   change: DuoChange,
   {userId, day}: SessionRow,
 ): Promise<void> => {
-  const days = await change.db
-    .selectFrom('sessions')
-    .select('day')
-    .distinct()
-    .where('userId', '=', userId)
-    .where('status', '=', 'counted')
-    .limit(DAYS_FOR_LAST_TROPHY)
-    .execute();
+  const days = await daysTrained.all(change.db, {userId});
   await award(change, userId, trophiesForDays(days.length), weekOf(day));
 };

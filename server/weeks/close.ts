@@ -8,14 +8,26 @@ import {
 } from '@workout-partner/domain';
 import type {IsoWeek} from '@workout-partner/domain';
 import {updateUser} from '../account/users';
+import {prepared} from '../db/prepared';
 import {emit, updateDuo} from '../duos/change';
 import type {DuoChange} from '../duos/change';
 import {usersOf} from '../duos/duos';
 import {forfeitsWith} from '../forfeits/forfeits';
 import {recordVerdict} from '../sessions/verdict';
 import {award} from '../trophies/award';
-import {ringsOf, sessionsOfWeek} from './progress';
+import {ringsOf, sessionsIn, spanOf} from './progress';
+import type {Span} from './progress';
 import {readClosedWeek, resultsOf} from './records';
+
+const outcomesIn = prepared((db, span: Span) =>
+  sessionsIn(db, span).select([
+    'userId',
+    'day',
+    'status',
+    'cameraMode',
+    'validatedBy',
+  ]),
+);
 
 /** Derives a closed week's results, the streak and its trophies from its sessions. Harmless to repeat. */
 const deriveResults = async (
@@ -24,9 +36,7 @@ const deriveResults = async (
 ): Promise<void> => {
   const {db, duo} = change;
   const week = await readClosedWeek(db, duo.id, isoWeek);
-  const sessions = await sessionsOfWeek(db, duo, isoWeek)
-    .select(['userId', 'day', 'status', 'cameraMode', 'validatedBy'])
-    .execute();
+  const sessions = await outcomesIn.all(db, spanOf(duo, isoWeek));
   const results = (await resultsOf(db, duo.id, isoWeek)).map(result => {
     const own = sessions.filter(session => session.userId === result.userId);
     return {
@@ -122,7 +132,7 @@ export const settleWeek = async (
   change: DuoChange,
   isoWeek: IsoWeek,
 ): Promise<void> => {
-  const untouched = await sessionsOfWeek(change.db, change.duo, isoWeek)
+  const untouched = await sessionsIn(change.db, spanOf(change.duo, isoWeek))
     .selectAll()
     .where('status', '=', 'awaiting_validation')
     .orderBy('position')

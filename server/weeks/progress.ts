@@ -2,17 +2,32 @@ import {countedDays, mondayOf, sundayOf, weekAt} from '@workout-partner/domain';
 import type {IsoWeek, Member} from '@workout-partner/domain';
 import {personView} from '../account/users';
 import type {Db} from '../db/database';
+import {prepared} from '../db/prepared';
 import type {DuoRow, UserRow} from '../db/tables';
 import type {DuoChange} from '../duos/change';
 import {memberIdsOf, usersOf} from '../duos/duos';
 
-export const sessionsOfWeek = (db: Db, duo: DuoRow, week: IsoWeek) =>
+/** The values that pick a duo's sessions of one week. */
+export const spanOf = ({id, creatorId, joinerId}: DuoRow, week: IsoWeek) => ({
+  duoId: id,
+  creatorId,
+  joinerId,
+  from: mondayOf(week),
+  to: sundayOf(week),
+});
+export type Span = ReturnType<typeof spanOf>;
+
+export const sessionsIn = (db: Db, span: Span) =>
   db
     .selectFrom('sessions')
-    .where('userId', 'in', memberIdsOf(duo))
-    .where('day', '>=', mondayOf(week))
-    .where('day', '<=', sundayOf(week))
-    .where('duoId', '=', duo.id);
+    .where('userId', 'in', memberIdsOf(span))
+    .where('day', '>=', span.from)
+    .where('day', '<=', span.to)
+    .where('duoId', '=', span.duoId);
+
+const daysIn = prepared((db, span: Span) =>
+  sessionsIn(db, span).select(['userId', 'day', 'status']).distinct(),
+);
 
 /** Each member's progress in the open week. */
 export const membersOf = async (
@@ -21,10 +36,7 @@ export const membersOf = async (
   users: UserRow[],
 ): Promise<Member[]> => {
   const sessions = duo.openWeek
-    ? await sessionsOfWeek(db, duo, duo.openWeek)
-        .select(['userId', 'day', 'status'])
-        .distinct()
-        .execute()
+    ? await daysIn.all(db, spanOf(duo, duo.openWeek))
     : [];
   return users.map(user => {
     const days = countedDays(
