@@ -2,16 +2,11 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {IsoWeek, PastDuo, Place, Session} from '@workout-partner/domain';
 
-export type RouteParams = {
+type ScreenParams = {
   SignIn: undefined;
   Starting: undefined;
   Onboarding: undefined;
   DuoSetup: undefined;
-  Tabs: NavigatorScreenParams<RouteParams> | undefined;
-  HomeTab: NavigatorScreenParams<RouteParams> | undefined;
-  FeedTab: NavigatorScreenParams<RouteParams> | undefined;
-  TrophiesTab: NavigatorScreenParams<RouteParams> | undefined;
-  SettingsTab: NavigatorScreenParams<RouteParams> | undefined;
   Home: undefined;
   Feed: {sessionId?: string} | undefined;
   Trophies: undefined;
@@ -37,6 +32,14 @@ export type RouteParams = {
   PastDuos: undefined;
   PastFeed: {duo: PastDuo};
 };
+
+type TabParams = Record<
+  'HomeTab' | 'FeedTab' | 'TrophiesTab' | 'SettingsTab',
+  NavigatorScreenParams<ScreenParams> | undefined
+>;
+
+export type RouteParams = ScreenParams &
+  TabParams & {Tabs: NavigatorScreenParams<TabParams> | undefined};
 
 export type Route = keyof RouteParams;
 
