@@ -164,6 +164,16 @@ describe('leaving', () => {
     ]);
   });
 
+  test('offline ends the token after a relaunch too, and then forgets it', async () => {
+    const app = await usedPhone();
+    await app.setOnline(false);
+    await app.finish(app.phone.engine.account.signOut());
+    app.server.reachable = true;
+    await app.relaunch();
+    expect(app.sent('POST /auth/sign-out')).toHaveLength(2);
+    expect(JSON.stringify([...app.phone.storage])).not.toContain('token-Ana');
+  });
+
   test("shields the next user from the last one's late answers", async () => {
     const app = await usedPhone();
     const slow = (app.routes.home = heldRoute());

@@ -5,11 +5,10 @@ import {isRefusedByRule, UNREACHABLE} from '../services/errors';
 import {openRecords} from '../services/outbox/records';
 import {sweepPhotos} from '../services/photos/sweepPhotos';
 import type {Ports} from '../services/ports.types';
+import {endToken} from './endToken';
 import type {Occupancy} from './occupancy';
 
 type SignInOutcome = 'done' | 'cancelled' | 'unreachable' | 'refused';
-
-const END_TOKEN_AGAIN_MS = 30_000;
 
 export const createAccount = (ports: Ports, occupancy: Occupancy) => {
   const exchange = async (
@@ -61,25 +60,12 @@ export const createAccount = (ports: Ports, occupancy: Occupancy) => {
     }
   };
 
-  // The token gets this phone's pushes until the server has ended it, so an offline sign-out keeps trying.
-  const endToken = async (token: string) => {
-    const {error} = await callServer(ports, {
-      method: 'POST',
-      path: '/auth/sign-out',
-      token,
-    });
-    if (error && error.code !== 'unauthorized') {
-      ports.after(END_TOKEN_AGAIN_MS, () => endToken(token));
-    }
-  };
-
   const signOut = async () => {
     const credentials = occupancy.credentials();
-    const vacated = occupancy.vacate();
-    if (credentials) {
-      void endToken(credentials.token);
-    }
-    await vacated;
+    await Promise.all([
+      credentials && endToken(ports, credentials.token),
+      occupancy.vacate(),
+    ]);
   };
 
   /** Rejects, with nothing changed, unless the server has deleted the account. */

@@ -2,6 +2,7 @@ import {serverNow} from '../services/clock';
 import type {Ports} from '../services/ports.types';
 import {createAccount} from './account';
 import {createStore} from './createStore';
+import {resumeEndingTokens} from './endToken';
 import {createOccupancy} from './occupancy';
 import type {UserServices} from './userServices';
 
@@ -23,6 +24,7 @@ export const createEngine = (ports: Ports) => {
     /** Resolves once the caches and the sign-in have been read. It waits on no network call. */
     start(): Promise<void> {
       const restored = occupancy.restore(rehydrated);
+      resumeEndingTokens(ports).catch(ports.crashReports.record);
       ports.appleSignIn.onRevoked(() => restored.then(account.signOut));
       ports.backgroundWake.onWake(async () => {
         await restored;
