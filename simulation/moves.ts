@@ -29,12 +29,16 @@ const log = ({dice, jpegs}, member, withPhoto) => {
   return ask(posts, {label, jpeg}, phone.outbox().logSession(session));
 };
 
+const say = ({phone, posts, name}) => {
+  const label = `${name} ${posts.length}`;
+  return ask(posts, {label}, phone.outbox().sendMessage(label));
+};
+
 const remove = (member, row) => {
-  const outbox = member.phone.outbox();
   ask(
     member.deletions,
     {label: labelOf(row)},
-    row.pending ? outbox.discard(row.id) : outbox.deleteSession(row.id),
+    member.phone.outbox().remove(row.type, row.id),
   );
 };
 
@@ -43,10 +47,7 @@ export const MEMBER_MOVES = {
   logPhoto: (world, member) => log(world, member, true),
   logHonour: (world, member) => log(world, member, false),
 
-  message(_, {phone, posts, name}) {
-    const label = `${name} ${posts.length}`;
-    ask(posts, {label}, phone.outbox().sendMessage(label));
-  },
+  message: (_, member) => say(member),
 
   react({dice}, member) {
     const row = dice.pick(sessionsOn(member));
@@ -84,14 +85,16 @@ export const MEMBER_MOVES = {
   },
 
   deleteAfterLostAnswer(world, member) {
-    // With the event lost too, the card still says "pending" although the server has the session.
+    // With the event lost too, the card still says "pending" although the server has the item.
     member.link.sockets.forEach(socket => (socket.silent = true));
     member.link.scripted.push('stalledAnswer');
-    const {label} = log(world, member, true);
+    const {label} = world.dice.pick([true, false])
+      ? log(world, member, true)
+      : say(member);
     world.time.after(2500, () => {
       const row =
         member.isReady() &&
-        sessionsOn(member).find(
+        selectFeedRows(member.phone.state()).find(
           each => each.pending && labelOf(each) === label,
         );
       if (row) {

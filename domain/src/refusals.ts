@@ -14,7 +14,7 @@ export const REFUSALS = {
   week_closed: [409, 'Yesterday belongs to a week that has closed'],
   before_pairing: [409, 'That day was before you paired up'],
   id_taken: [409, 'That id belongs to someone else'],
-  not_author: [409, 'Only its author can delete a session'],
+  not_author: [409, 'Only its author can delete this'],
   own_session: [409, 'Only your partner can validate your session'],
   already_decided: [409, 'This session is no longer awaiting validation'],
   on_pace: [409, 'Your partner is on pace'],

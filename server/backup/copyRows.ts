@@ -10,7 +10,7 @@ const KEYS: {[Table in keyof Tables]: (keyof Tables[Table] & string)[]} = {
   pushDevices: ['token'],
   duos: ['id'],
   sessions: ['id'],
-  deletedSessions: ['id'],
+  deletedItems: ['id'],
   reactions: ['sessionId', 'userId'],
   messages: ['id'],
   nudges: ['duoId', 'fromUserId', 'day'],

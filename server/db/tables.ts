@@ -121,8 +121,8 @@ export interface Tables {
   pushDevices: {token: string; environment: PushEnvironment; tokenHash: string};
   duos: DuoRow;
   sessions: SessionRow;
-  /** `duoId` is null when the deletion arrived before the session. */
-  deletedSessions: {
+  /** `duoId` is null when the deletion arrived before its session or message. */
+  deletedItems: {
     id: string;
     userId: string;
     duoId: string | null;

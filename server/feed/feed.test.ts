@@ -91,6 +91,23 @@ test('a repeated message is posted once', async () => {
   ]);
 });
 
+test('a deleted message never comes back, whichever arrives first', async () => {
+  const {ana, ben} = await (await start()).pair();
+  const live = await ben.listen();
+  const [after, before] = [randomUUID(), randomUUID()];
+  await ana.say('oops', after);
+  const {cursor} = await ben.feed();
+  for (const id of [after, before]) {
+    await ana.delete(`/messages/${id}`);
+    expect((await ana.say('oops', id)).body).toEqual({id, deleted: true});
+  }
+  expect(await ben.feed(`?since=${cursor}`)).toMatchObject({
+    items: [],
+    removed: [after],
+  });
+  expect(await live.all('message.deleted')).toMatchObject([{messageId: after}]);
+});
+
 test.each([
   "'); drop table users; --",
   '<b>&amp;</b>',

@@ -70,7 +70,7 @@ export const readChanges = async (
 ): Promise<FeedChanges> => {
   const after = cursors.read(since);
   const changed = (
-    table: 'sessions' | 'messages' | 'deletedSessions',
+    table: 'sessions' | 'messages' | 'deletedItems',
     upTo: number,
   ) =>
     db
@@ -83,7 +83,7 @@ export const readChanges = async (
   const cut = await changed('sessions', version)
     .select('version')
     .unionAll(changed('messages', version).select('version'))
-    .unionAll(changed('deletedSessions', version).select('version'))
+    .unionAll(changed('deletedItems', version).select('version'))
     .orderBy('version')
     .limit(1)
     .offset(CHANGES_PER_ANSWER - 1)
@@ -100,7 +100,7 @@ export const readChanges = async (
       .$castTo<MessageRow>()
       .execute()),
   ];
-  const removed = await changed('deletedSessions', upTo).select('id').execute();
+  const removed = await changed('deletedItems', upTo).select('id').execute();
   return {
     items: await itemsOf(
       db,

@@ -2,18 +2,19 @@ import {
   feedChangesSchema,
   feedPageSchema,
   feedQuerySchema,
-  messageSchema,
   newMessageSchema,
+  postedMessageSchema,
 } from '@workout-partner/domain/wire';
 import {z} from 'zod';
 import type {Context} from '../context';
 import {transact} from '../db/transact';
 import {readDuo} from '../duos/lock';
+import {idParams} from '../http/api';
 import type {Api} from '../http/api';
 import {historyStartsAt} from '../pro/history';
 import {cursorsFor} from './cursor';
 import {readChanges, readPage} from './feed';
-import {postMessage} from './messages';
+import {postMessage, removeMessage} from './messages';
 
 // Without a duo the feed is empty, and its cursor goes stale on pairing.
 const NO_DUO = {id: 'none', version: 0};
@@ -54,10 +55,26 @@ export const feedRoutes = (api: Api, context: Context): void => {
       schema: {
         summary: 'Post a message',
         body: newMessageSchema,
-        response: {200: messageSchema},
+        response: {200: postedMessageSchema},
       },
     },
     ({caller, body}) =>
       transact(context, write => postMessage(write, caller.userId, body)),
+  );
+
+  api.delete(
+    '/messages/:id',
+    {
+      schema: {
+        summary: 'Delete an own message, even one that has not arrived yet',
+        params: idParams,
+      },
+    },
+    async ({caller, params}, reply) => {
+      await transact(context, write =>
+        removeMessage(write, caller.userId, params.id),
+      );
+      return reply.code(204).send();
+    },
   );
 };

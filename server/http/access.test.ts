@@ -62,6 +62,11 @@ const ROUTES = {
     (who, {duoId}) =>
       who.post('/messages', {id: randomUUID(), duoId, text: 'hi'}),
   ],
+  'DELETE /messages/{id}': [
+    404,
+    409,
+    (who, {messageId}) => who.delete(`/messages/${messageId}`),
+  ],
   'POST /nudges': [409, 409, who => who.post('/nudges')],
   'POST /forfeits': [409, 409, who => who.post('/forfeits', {text: 'Wash up'})],
   'POST /forfeits/{id}/accept': [
@@ -130,6 +135,7 @@ const afterABreakUp = async () => {
     return {
       duoId: ana.duoId,
       sessionId: session.id,
+      messageId: (await ana.say('Hello')).body.id,
       photoKey: photo.photoKey,
       forfeitId: proposal.id,
       placeId: place.id,

@@ -19,6 +19,7 @@ import {emit} from '../duos/change';
 import type {DuoChange} from '../duos/change';
 import {activeOrRefuse, usersOf} from '../duos/duos';
 import {lockDuoAs} from '../duos/lock';
+import {earlierWrite} from '../feed/deletions';
 import type {StoredPhoto} from '../photos/upload';
 import {sessionPush} from '../push/payloads';
 import {awardForDay} from '../trophies/award';
@@ -33,10 +34,6 @@ import {
 
 type NewSession = HonourSession & Partial<PhotoSession & StoredPhoto>;
 
-const deletionById = prepared((db, {id}: {id: string}) =>
-  db.selectFrom('deletedSessions').select('userId').where('id', '=', id),
-);
-
 const insertSession = prepared((db, row: SessionRow) =>
   db.insertInto('sessions').values(row),
 );
@@ -47,12 +44,10 @@ export const earlierAnswer = async (
   userId: string,
   id: string,
 ): Promise<LoggedSession | undefined> => {
-  const row = await findSession(db, id);
-  const earlier = row ?? (await deletionById.first(db, {id}));
-  if (earlier && earlier.userId !== userId) {
-    throw new Refusal('id_taken');
-  }
-  return row ? withReactions(db, row) : earlier && {id, deleted: true};
+  const earlier = await earlierWrite(db, findSession, userId, id);
+  return !earlier || 'deleted' in earlier
+    ? earlier
+    : withReactions(db, earlier);
 };
 
 const rowFor = async (

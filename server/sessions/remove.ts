@@ -1,8 +1,7 @@
-import {Refusal, weekOf} from '@workout-partner/domain';
-import {readUser} from '../account/users';
+import {weekOf} from '@workout-partner/domain';
 import type {Write} from '../db/transact';
 import {emit} from '../duos/change';
-import {lockDuoAs} from '../duos/lock';
+import {recordDeletion} from '../feed/deletions';
 import {recountWeek} from '../weeks/close';
 import {ringsOf} from '../weeks/progress';
 import {countedThatDay, findSession, updateSession} from './sessions';
@@ -13,22 +12,11 @@ export const removeSession = async (
   id: string,
 ): Promise<void> => {
   const {db} = write;
-  // An id that is not here yet may be on its way, and the duo's lock keeps the two from crossing.
-  const {duoId} = (await findSession(db, id)) ?? (await readUser(db, userId));
-  const change = duoId ? await lockDuoAs(write, userId, duoId) : undefined;
-  const row = await findSession(db, id);
-  if (row && row.userId !== userId) {
-    throw new Refusal('not_author');
-  }
-  await db
-    .insertInto('deletedSessions')
-    .values({id, userId, duoId: row?.duoId, version: change?.duo.version ?? 0})
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
-  if (!row || !change) {
+  const found = await recordDeletion(write, findSession, userId, id);
+  if (!found) {
     return;
   }
-
+  const {change, row} = found;
   await db.deleteFrom('sessions').where('id', '=', id).execute();
   write.discardedPhotos.push(row.photoKey);
   emit(change, {

@@ -15,8 +15,7 @@ const actions: UserServices['outbox']['actions'] = {
   logSession: async session => current().logSession(session),
   sendMessage: async text => current().sendMessage(text),
   react: async (sessionId, emoji) => current().react(sessionId, emoji),
-  deleteSession: async id => current().deleteSession(id),
-  discard: async id => current().discard(id),
+  remove: async (of, id) => current().remove(of, id),
   retry: id => current().retry(id),
 };
 

@@ -17,6 +17,7 @@ export type DuoEventBody =
   // Also sent when a reaction is replaced or taken back.
   | {type: 'reaction.added'; session: Session}
   | {type: 'message.created'; message: Message}
+  | {type: 'message.deleted'; messageId: string}
   | {type: 'nudge'; fromUserId: string; toUserId: string}
   | {type: 'pro.changed'; pro: boolean; proUntil: string | null}
   // Pairing, leaving, a profile, a forfeit or the reward: fetch Home again.

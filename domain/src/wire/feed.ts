@@ -41,18 +41,20 @@ export const sessionSchema = itemSchema.extend({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-/** The answer to logging a session: the session, or word that it has since been deleted. */
-export const loggedSessionSchema = z.union([
-  sessionSchema,
-  z.object({id: z.string(), deleted: z.literal(true)}),
-]);
+/** The answer to repeating a write whose item has since been deleted. */
+const deletedSchema = z.object({id: z.string(), deleted: z.literal(true)});
+
+export const loggedSessionSchema = z.union([sessionSchema, deletedSchema]);
 export type LoggedSession = z.infer<typeof loggedSessionSchema>;
 
-export const messageSchema = itemSchema.extend({
+const messageSchema = itemSchema.extend({
   type: z.literal('message'),
   text: z.string(),
 });
 export type Message = z.infer<typeof messageSchema>;
+
+export const postedMessageSchema = z.union([messageSchema, deletedSchema]);
+export type PostedMessage = z.infer<typeof postedMessageSchema>;
 
 const feedItemSchema = z.discriminatedUnion('type', [
   sessionSchema,

@@ -88,13 +88,13 @@ create index "sessionsByPosition" on "sessions" ("duoId", "position");
 create index "sessionsByVersion" on "sessions" ("duoId", "version");
 create index "sessionsByMemberDay" on "sessions" ("userId", "day", "duoId", "status");
 
-create table "deletedSessions" (
+create table "deletedItems" (
   "id" text primary key,
   "userId" text not null references "users" ("id"),
   "duoId" text references "duos" ("id"),
   "version" integer not null
 );
-create index "deletedSessionsByVersion" on "deletedSessions" ("duoId", "version");
+create index "deletedItemsByVersion" on "deletedItems" ("duoId", "version");
 
 create table "reactions" (
   "sessionId" text not null references "sessions" ("id") on delete cascade,

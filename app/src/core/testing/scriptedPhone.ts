@@ -29,7 +29,7 @@ const routeOf = ({method, path, upload, json}) => {
   if (upload || path.startsWith('/photos/')) {
     return upload ? 'log' : 'photo';
   }
-  if (path.startsWith('/sessions/')) {
+  if (/^\/(sessions|messages)\//.test(path)) {
     return json ? 'react' : 'delete';
   }
   return named ?? `${method} ${path}`;
@@ -153,15 +153,13 @@ export const createScriptedPhone = () => {
     },
     log: (caption = 'first', photo = phone.shoot(JPEG)) =>
       finish(
-        phone
-          .outbox()
-          .logSession({
-            sport: 'Gym',
-            caption,
-            when: 'today',
-            loggedAt: phone.engine.now(),
-            photo,
-          }),
+        phone.outbox().logSession({
+          sport: 'Gym',
+          caption,
+          when: 'today',
+          loggedAt: phone.engine.now(),
+          photo,
+        }),
       ),
     async hear(...frames) {
       frames.forEach(sockets.at(-1).say);

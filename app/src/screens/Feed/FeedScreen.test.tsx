@@ -18,7 +18,7 @@ jest.mock('../../core/store', () => {
   const user = {
     refresh: jest.fn(),
     outbox: {
-      actions: {sendMessage: jest.fn(), retry: jest.fn(), discard: jest.fn()},
+      actions: {sendMessage: jest.fn(), retry: jest.fn(), remove: jest.fn()},
     },
   };
   return {engine: {user: () => user}};
@@ -130,9 +130,9 @@ test('a stuck session can be retried, or deleted after a question', async () => 
   expect(outbox.actions.retry).toHaveBeenCalledWith('queued');
 
   await tap('Delete');
-  expect(outbox.actions.discard).not.toHaveBeenCalled();
+  expect(outbox.actions.remove).not.toHaveBeenCalled();
   await tap('Delete session');
-  expect(outbox.actions.discard).toHaveBeenCalledWith('queued');
+  expect(outbox.actions.remove).toHaveBeenCalledWith('session', 'queued');
 });
 
 test('a refused session says why', () => {

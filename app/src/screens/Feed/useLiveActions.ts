@@ -39,7 +39,7 @@ export const useLiveActions = (ask: (question: Question) => void) => {
           title: `Delete this ${type}?`,
           message: 'It has not been sent, so it will be gone for good.',
           confirmLabel: `Delete ${type}`,
-          act: () => outbox.discard(id),
+          act: () => outbox.remove(type, id),
         }),
     };
     const deleteSession = ({id}: SessionRow) =>
@@ -48,7 +48,7 @@ export const useLiveActions = (ask: (question: Question) => void) => {
         message:
           'It goes from both phones, and no longer counts unless its week is already final.',
         confirmLabel: 'Delete session',
-        act: () => outbox.deleteSession(id),
+        act: () => outbox.remove('session', id),
       });
     return {live, deleteSession};
   }, [ask, outbox, validate, reject]);

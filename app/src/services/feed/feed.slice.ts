@@ -124,7 +124,7 @@ export const feedSlice = createSlice({
         ? undefined
         : withItems(plain(draft), [item]),
 
-    sessionRemoved: (draft, {payload: id}: PayloadAction<string>) =>
+    itemRemoved: (draft, {payload: id}: PayloadAction<string>) =>
       without(plain(draft), [id]),
 
     feedRead(draft) {
@@ -147,7 +147,7 @@ export const {
   olderPageLoaded,
   changesLoaded,
   itemArrived,
-  sessionRemoved,
+  itemRemoved,
   feedRead,
 } = feedSlice.actions;
 

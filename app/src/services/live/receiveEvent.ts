@@ -1,6 +1,6 @@
 import type {DuoEvent} from '@workout-partner/domain';
 import {api, API_TAGS} from '../api';
-import {itemArrived, sessionRemoved} from '../feed/feed.slice';
+import {itemArrived, itemRemoved} from '../feed/feed.slice';
 import {ringsMoved} from '../home/home.slice';
 import type {UserScope} from '../ports.types';
 
@@ -27,8 +27,11 @@ export const receiveEvent = (
     case 'message.created':
       dispatch(itemArrived(event.message));
       break;
+    case 'message.deleted':
+      dispatch(itemRemoved(event.messageId));
+      break;
     case 'session.deleted':
-      dispatch(sessionRemoved(event.sessionId));
+      dispatch(itemRemoved(event.sessionId));
       behind ||= event.sessionId === home?.partnerPhoto?.id;
       break;
     case 'nudge':

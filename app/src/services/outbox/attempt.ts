@@ -1,6 +1,6 @@
-import type {LoggedSession, Message} from '@workout-partner/domain';
+import type {LoggedSession, PostedMessage} from '@workout-partner/domain';
 import {isRefusedByRule} from '../errors';
-import {itemArrived, sessionRemoved} from '../feed/feed.slice';
+import {itemArrived, itemRemoved} from '../feed/feed.slice';
 import type {PhotoCache} from '../photos/photoCache';
 import type {UserScope} from '../ports.types';
 import {uploadMoved} from './outbox.slice';
@@ -32,9 +32,12 @@ export const createAttempt = (
     }
   };
 
-  const accept = (item: OutboxItem, answer: LoggedSession | Message | null) => {
+  const accept = (
+    item: OutboxItem,
+    answer: LoggedSession | PostedMessage | null,
+  ) => {
     const gone = !answer || 'deleted' in answer;
-    dispatch(gone ? sessionRemoved(item.id) : itemArrived(answer));
+    dispatch(gone ? itemRemoved(item.id) : itemArrived(answer));
     queue.finish(item);
     if (gone) {
       // A launch keeps the photo of every record, a deletion's too.
@@ -60,7 +63,7 @@ export const createAttempt = (
       refuse(item, PHOTO_MISSING);
       return 'done';
     }
-    const {data, error} = await request<LoggedSession | Message | null>({
+    const {data, error} = await request<LoggedSession | PostedMessage | null>({
       ...outgoing,
       signal,
       onProgress: fraction => dispatch(uploadMoved({id: item.id, fraction})),

@@ -95,12 +95,10 @@ const play = async (script, faultsToCome, afterEachStep = _app => {}) => {
     react: ({emoji}) =>
       phone.outbox().react('session-1', (asked.emoji = emoji)),
     async discard() {
-      const row = app
-        .rows()
-        .find(({pending, type}) => pending && type === 'session');
+      const row = app.rows().find(({pending}) => pending);
       await (row &&
         asked.deleted.push(row.id) &&
-        phone.outbox().discard(row.id));
+        phone.outbox().remove(row.type, row.id));
     },
     relaunch: () => app.relaunch().then(() => watch(phone.engine)),
     offline: () => app.setOnline(false),

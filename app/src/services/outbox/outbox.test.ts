@@ -257,7 +257,7 @@ describe('an item that cannot be sent', () => {
     const app = await signedInPhone({log: hang});
     await app.log();
     const [{id}] = app.rows();
-    await app.finish(app.phone.outbox().discard(id));
+    await app.finish(app.phone.outbox().remove('session', id));
     expect(app.sent('log')[0].signal.aborted).toBe(true);
     expect(app.sent('delete')).toMatchObject([{path: `/sessions/${id}`}]);
     await app.hear(created(session(2, {id, userId: 'ana'})));

@@ -10,7 +10,7 @@ import type {PhotoCache} from '../photos/photoCache';
 import type {UserScope} from '../ports.types';
 import {sportUsed} from '../preferences.slice';
 import {createAttempt} from './attempt';
-import type {NewSession} from './outbox.types';
+import type {NewSession, QueuedDeletion} from './outbox.types';
 import {createQueue} from './queue';
 import {createSender} from './sender';
 
@@ -135,15 +135,9 @@ export const createOutbox = (
       })),
     );
 
-  // The server is told even of a session that looks unsent: its answer may have been lost.
-  const deleteSession = (id: string) =>
-    stored(queue.add(order => ({...stamp(id, order), type: 'deletion'})));
-
-  const discard = async (id: string) => {
-    const sent = getState().feed.items.find(item => item.id === id);
-    const type = (queue.find(id) ?? sent)?.type;
-    await (type === 'session' ? deleteSession(id) : stored(queue.withdraw(id)));
-  };
+  // The server is told even of an item that looks unsent: its answer may have been lost.
+  const remove = (of: QueuedDeletion['of'], id: string) =>
+    stored(queue.add(order => ({...stamp(id, order), type: 'deletion', of})));
 
   const retry = (id: string) => {
     const item = queue.find(id);
@@ -168,7 +162,7 @@ export const createOutbox = (
   scope.watch(state => state.outbox.loaded, finishDelivered);
 
   return {
-    actions: {logSession, sendMessage, react, deleteSession, discard, retry},
+    actions: {logSession, sendMessage, react, remove, retry},
     startRound: sender.startRound,
     setPhoneOffline: sender.setPhoneOffline,
     written: queue.written,

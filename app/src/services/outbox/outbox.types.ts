@@ -50,9 +50,10 @@ export interface QueuedReaction extends Queued {
   emoji: ReactionEmoji | null;
 }
 
-/** Has its session's id, so that it replaces that session in the queue. */
+/** Has its item's id, so that it replaces that item in the queue. */
 export interface QueuedDeletion extends Queued {
   type: 'deletion';
+  of: 'session' | 'message';
 }
 
 export type OutboxItem =

@@ -65,11 +65,5 @@ export const createQueue = ({
         ).catch(report);
       }
     },
-
-    withdraw: (id: string) =>
-      inTurn(async () => {
-        await records.remove(id);
-        dispatch(itemDropped(id));
-      }),
   };
 };

@@ -27,7 +27,7 @@ export const requestFor = async (
         json: {emoji: item.emoji} satisfies ReactionChange,
       };
     case 'deletion':
-      return {method: 'DELETE', path: `/sessions/${id}`};
+      return {method: 'DELETE', path: `/${item.of}s/${id}`};
     case 'session': {
       const {duoId, sport, caption, loggedAt, when, photo} = item;
       const details = {duoId, sport, caption, loggedAt, when};
