@@ -60,7 +60,7 @@ export const ProgressRing = ({
         width={size}
         height={size}
         style={styles.drawing}>
-        <Circle {...CENTRE} r={50} fill={palette.ringRim} />
+        <Circle {...CENTRE} r={50} fill={palette.raised} />
         <Circle {...TRACK} stroke={palette[who]} strokeOpacity={0.2} />
         <AnimatedCircle
           {...TRACK}

@@ -57,6 +57,16 @@ test('a push tapped before the app has started opens its session once the tabs e
   });
 });
 
+test('a screen that opens by itself at launch does not displace the tapped push', () => {
+  navigateWhenReady('Feed', {sessionId: 'one'});
+  navigateWhenReady('Paywall');
+  render(app(true));
+  expect(navigationRef.getCurrentRoute().name).toBe('Paywall');
+
+  act(() => navigationRef.goBack());
+  expect(navigationRef.getCurrentRoute().name).toBe('Feed');
+});
+
 test("the widget's link returns to Home from above another tab; other links do nothing", () => {
   followDeepLinks();
   const [, openLink] = Linking.addEventListener.mock.lastCall;

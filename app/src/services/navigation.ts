@@ -12,7 +12,7 @@ interface Destination {
 
 export const navigationRef = createNavigationContainerRef<RouteParams>();
 
-let waiting: Destination | null = null;
+const waiting = new Map<Route, Destination>();
 
 /** The ways to a screen, since Settings' stack is a tab in a duo and a plain screen without one. */
 const waysTo = (destination: Destination): Destination[] => {
@@ -24,18 +24,22 @@ const waysTo = (destination: Destination): Destination[] => {
   return [{screen: 'Tabs', params: inTab}, inTab];
 };
 
-/** Opens the screen that was asked for, if the navigator has it by now. */
+/** Opens, in order, the screens asked for that the navigator has by now. */
 export const resumeNavigation = (): void => {
-  if (!waiting || !navigationRef.isReady()) {
+  if (waiting.size === 0 || !navigationRef.isReady()) {
     return;
   }
   const routeNames = navigationRef.getRootState()?.routeNames;
-  const way = waysTo(waiting).find(({screen}) => routeNames?.includes(screen));
-  if (way) {
-    waiting = null;
-    navigationRef.dispatch(
-      CommonActions.navigate(way.screen, way.params, {pop: true}),
+  for (const destination of waiting.values()) {
+    const way = waysTo(destination).find(({screen}) =>
+      routeNames?.includes(screen),
     );
+    if (way) {
+      waiting.delete(destination.screen);
+      navigationRef.dispatch(
+        CommonActions.navigate(way.screen, way.params, {pop: true}),
+      );
+    }
   }
 };
 
@@ -44,6 +48,6 @@ export const navigateWhenReady = <Name extends Route>(
   screen: Name,
   params?: RouteParams[Name],
 ): void => {
-  waiting = {screen, params};
+  waiting.set(screen, {screen, params});
   resumeNavigation();
 };

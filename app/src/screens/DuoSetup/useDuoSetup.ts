@@ -8,7 +8,7 @@ import {
   useJoinDuoMutation,
   useLeaveDuoMutation,
 } from '../../services/duos.api';
-import {errorMessage} from '../../services/errors';
+import {errorCode, errorMessage} from '../../services/errors';
 import {joinSchema} from '../../utils/formSchemas';
 import {showToast} from '../../utils/toast';
 
@@ -28,7 +28,12 @@ export const useDuoSetup = () => {
     onSubmit: (values, {setFieldError}) =>
       joinDuo(values.code)
         .unwrap()
-        .catch(error => setFieldError('code', errorMessage(error))),
+        .catch(error =>
+          // That duo is about to replace the field, and would take its error along.
+          errorCode(error) === 'already_in_duo'
+            ? showFailure(error)
+            : setFieldError('code', errorMessage(error)),
+        ),
   });
 
   return {

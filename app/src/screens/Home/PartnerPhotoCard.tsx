@@ -1,8 +1,8 @@
 import type {Member, Session} from '@workout-partner/domain';
 import {StyleSheet, View} from 'react-native';
-import {Avatar, Card, Icon, PhotoView, Tappable, Txt} from '../../components';
+import {Avatar, Card, PhotoView, Tappable, Txt} from '../../components';
 import {usePhoto} from '../../hooks/usePhoto';
-import {space} from '../../utils/sizes';
+import {sizes, space} from '../../utils/sizes';
 
 interface PartnerPhotoCardProps {
   partner: Member;
@@ -24,37 +24,52 @@ export const PartnerPhotoCard = ({
     <Card flush>
       <Tappable
         aria-label={`${label}: ${session.sport}, ${when}`}
-        onPress={onOpen}>
-        <View style={styles.byline}>
-          <Avatar name={partner.displayName} uri={avatar.uri} who="partner" />
-          <View style={styles.words}>
-            <Txt variant="strong" numberOfLines={1}>
-              {partner.displayName}'s latest
-            </Txt>
-            <Txt variant="caption" colour="muted">
-              {session.sport} · {when}
-            </Txt>
-          </View>
-          <Icon name="chevron-right" colour="muted" />
-        </View>
+        onPress={onOpen}
+        style={styles.row}>
         <PhotoView
           uri={photo.uri}
           label={label}
           thumbHash={session.thumbHash}
-          aspectRatio={(session.photoWidth ?? 1) / (session.photoHeight ?? 1)}
+          style={styles.photo}
         />
+        <View style={styles.words}>
+          <View style={styles.byline}>
+            <Avatar
+              name={partner.displayName}
+              uri={avatar.uri}
+              who="partner"
+              size={sizes.bigIcon}
+            />
+            <Txt
+              variant="label"
+              colour="partnerText"
+              numberOfLines={2}
+              style={styles.name}>
+              {partner.displayName}'s latest
+            </Txt>
+          </View>
+          <Txt variant="title" numberOfLines={2}>
+            {session.sport}
+          </Txt>
+          <Txt variant="caption" colour="muted">
+            {when}
+          </Txt>
+          {!!session.caption && <Txt numberOfLines={3}>{session.caption}</Txt>}
+        </View>
       </Tappable>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
+  row: {flexDirection: 'row', minHeight: 2 * sizes.ring},
+  photo: {width: '46%'},
+  words: {flex: 1, gap: space.xs, padding: space.lg},
   byline: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.xl,
-    paddingVertical: space.md,
+    gap: space.sm,
+    marginBottom: space.xs,
   },
-  words: {flex: 1},
+  name: {flex: 1},
 });
