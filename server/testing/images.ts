@@ -36,7 +36,7 @@ const draw = (
 
 /** Four flat colours, as a sharp pipeline: finish it with `.jpeg().toBuffer()` or the like. */
 export const quadrants = ({width = 96, height = 64}: Size = {}) =>
-  draw(2, 2, (x, y, channel) => QUADRANT_COLOURS[y * 2 + x][channel]).resize(
+  draw(2, 2, (x, y, channel) => QUADRANT_COLOURS[y * 2 + x]![channel]!).resize(
     width,
     height,
     {kernel: 'nearest', fit: 'fill'},
@@ -61,14 +61,14 @@ export const quadrantColoursOf = async (image: Buffer) => {
 export const colourError = async (image: Buffer) => {
   const expected = QUADRANT_COLOURS.flat();
   const found = (await quadrantColoursOf(image)).flat();
-  return Math.max(...found.map((value, at) => Math.abs(value - expected[at])));
+  return Math.max(...found.map((value, at) => Math.abs(value - expected[at]!)));
 };
 
 /** A small upright JPEG with no metadata: the cheapest valid upload. */
 export const plainJpeg = (size?: Size) => quadrants(size).jpeg().toBuffer();
 
 // Which upright quadrant each stored quadrant holds, from the EXIF standard's table.
-const STORED_QUADRANTS = {
+const STORED_QUADRANTS: Record<number, number[]> = {
   1: [0, 1, 2, 3],
   2: [1, 0, 3, 2],
   3: [3, 2, 1, 0],
@@ -88,7 +88,7 @@ export const orientedJpeg = (
     2,
     2,
     (x, y, channel) =>
-      QUADRANT_COLOURS[STORED_QUADRANTS[orientation][y * 2 + x]][channel],
+      QUADRANT_COLOURS[STORED_QUADRANTS[orientation]![y * 2 + x]!]![channel]!,
   )
     .resize({
       ...(orientation > 4 ? {width: height, height: width} : {width, height}),
@@ -159,7 +159,7 @@ export const detailedJpeg = ({
     if (channel === 0) {
       grain = grain * 0.5 + (random() - 0.5) * 15;
     }
-    return 128 + across[channel][x] + down[channel][y] + grain;
+    return 128 + across[channel]![x]! + down[channel]![y]! + grain;
   })
     .jpeg({quality: 80})
     .toBuffer();
@@ -192,7 +192,7 @@ export const iphoneLikeJpeg = async () => {
         .toBuffer(),
     ),
   );
-  const scanAt = rows[0].lastIndexOf(Buffer.from([0xff, 0xda]));
+  const scanAt = rows[0]!.lastIndexOf(Buffer.from([0xff, 0xda]));
   const dataAt = scanAt + 14;
   const hex = (digits: string) => Buffer.from(digits, 'hex');
   const orientationOne = '4d4d002a00000008000101120003000000010001000000000000';
@@ -204,9 +204,9 @@ export const iphoneLikeJpeg = async () => {
       `Exif\0\0${hex(orientationOne).toString('latin1')}${SECRET}`,
     ),
     jpegSegment(0xed, 'Photoshop 3.0\x008BIM\x04\x04\0\0\0\0\0\0'),
-    claimingSize(rows[0], width, height).subarray(2, scanAt),
+    claimingSize(rows[0]!, width, height).subarray(2, scanAt),
     jpegSegment(0xdd, Buffer.from([0, width / 16])),
-    rows[0].subarray(scanAt, dataAt),
+    rows[0]!.subarray(scanAt, dataAt),
     ...rows.flatMap((row, index) => [
       row.subarray(dataAt, -2),
       Buffer.from([
