@@ -40,7 +40,6 @@ export const test = base.extend<Fixtures>({
     await server.stop();
   },
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   phones: ({}, provide) => provide([]),
 
   openPhone: async ({browser, server, phones}, provide) => {
