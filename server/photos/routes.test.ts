@@ -230,6 +230,30 @@ describe('an upload sent piece by piece', () => {
     expect(storedFiles()).toHaveLength(1);
   });
 
+  test('holds up no other upload while it stalls, and counts when it goes on', async () => {
+    const form = formOf(await paddedTo(2_000_000));
+    const stalled = [];
+    for (let count = 0; count < 8; count++) {
+      const arriving = once(server.api.server, 'request');
+      const upload = begin(randomUUID());
+      upload.write(form.subarray(0, 1_500_000));
+      stalled.push(upload);
+      await arriving;
+    }
+
+    expect((await ana.logPhoto()).status).toBe(200);
+    expect(
+      (await ben.logPhoto({photo: await paddedTo(3_000_000)})).status,
+    ).toBe(200);
+
+    const answers = await Promise.all(
+      stalled.map(upload => answerTo(upload.end(form.subarray(1_500_000)))),
+    );
+    expect(answers.map(({body}) => body.status)).toEqual(
+      Array(8).fill('counted'),
+    );
+  });
+
   test.each([100, 400, -11])(
     'is a 400 when its form ends at byte %i',
     async end => {

@@ -1,10 +1,12 @@
 import {once} from 'node:events';
+import type {Readable} from 'node:stream';
 import {MAX_JSON_BYTES, PHOTO, Refusal} from '@workout-partner/domain';
 import type {FastifyError, FastifyRequest} from 'fastify';
-import pLimit from 'p-limit';
-import type {LimitFunction} from 'p-limit';
 import type {Context} from '../context';
+import {turnsByKey} from '../http/turns';
 import {cleanPhoto} from './clean';
+import {uploadMemory} from './uploadMemory';
+import type {Hold} from './uploadMemory';
 
 export const MULTIPART_LIMITS = {
   fileSize: PHOTO.maxUploadBytes,
@@ -25,42 +27,38 @@ export interface StoredPhoto {
   photoHeight: number;
 }
 
-// An upload is not read until its turn, which bounds memory. What a phone sends is never large.
-const LARGE_BYTES = 1024 * 1024;
-const largeUploads = pLimit(6);
-const UPLOADS_PER_USER = 2;
-const uploadsByUser = new Map<string, {turn: LimitFunction; count: number}>();
+// What a phone sends is always small.
+const withinMemory = uploadMemory({
+  smallBytes: 2 ** 20,
+  sharedBytes: 64 * 2 ** 20,
+  atOnce: 4,
+});
+// Room for the attempts that a phone gave up on, which stay open here until they time out.
+const inUsersTurn = turnsByKey(16);
 
-const inUsersTurn = async <Result>(
-  userId: string,
-  work: () => Promise<Result>,
-): Promise<Result> => {
-  const uploads = uploadsByUser.get(userId) ?? {
-    turn: pLimit(UPLOADS_PER_USER),
-    count: 0,
-  };
-  uploadsByUser.set(userId, uploads);
-  uploads.count += 1;
-  try {
-    return await uploads.turn(work);
-  } finally {
-    uploads.count -= 1;
-    if (uploads.count === 0) {
-      uploadsByUser.delete(userId);
-    }
+const readFile = async (file: Readable, hold: Hold): Promise<Buffer> => {
+  const chunks: Buffer[] = [];
+  for await (const chunk of file) {
+    chunks.push(chunk);
+    await hold(chunk.length);
   }
+  return Buffer.concat(chunks);
 };
 
-const readParts = async (request: FastifyRequest): Promise<Partial<Upload>> => {
+const overLimit = async (file: Readable): Promise<never> => {
+  await once(file, 'limit');
+  throw new Refusal('photo_too_large');
+};
+
+const readParts = async (
+  request: FastifyRequest,
+  hold: Hold,
+): Promise<Partial<Upload>> => {
   const upload: Partial<Upload> = {};
   for await (const part of request.parts()) {
-    const overLimit = async (file: NodeJS.EventEmitter) => {
-      await once(file, 'limit');
-      throw new Refusal('photo_too_large');
-    };
     const value =
       part.type === 'file'
-        ? await Promise.race([part.toBuffer(), overLimit(part.file)])
+        ? await Promise.race([readFile(part.file, hold), overLimit(part.file)])
         : part.value;
     if (part.fieldname === 'session') {
       upload.session = Buffer.isBuffer(value) ? value.toString() : value;
@@ -71,11 +69,14 @@ const readParts = async (request: FastifyRequest): Promise<Partial<Upload>> => {
   return upload;
 };
 
-const readUpload = async (request: FastifyRequest): Promise<Upload> => {
+const readUpload = async (
+  request: FastifyRequest,
+  hold: Hold,
+): Promise<Upload> => {
   if (request.raw.destroyed) {
     throw new Refusal('invalid', 'The upload was cut off');
   }
-  const {session, bytes} = await readParts(request).catch(
+  const {session, bytes} = await readParts(request, hold).catch(
     (error: FastifyError) => {
       throw error instanceof Refusal
         ? error
@@ -100,10 +101,8 @@ export const receiveUpload = <Result>(
   if (declared > PHOTO.maxUploadBytes + MAX_JSON_BYTES) {
     throw new Refusal('photo_too_large');
   }
-  const work = async () => handle(await readUpload(request));
-  return inUsersTurn(
-    request.caller.userId,
-    declared <= LARGE_BYTES ? work : () => largeUploads(work),
+  return inUsersTurn(request.caller.userId, () =>
+    withinMemory(async hold => handle(await readUpload(request, hold))),
   );
 };
 
