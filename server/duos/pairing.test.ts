@@ -98,9 +98,17 @@ test('ten wrong codes earn a 429, by account and by the address that a proxy rep
 
 test('right codes are never throttled, nor is a burst of 300 writes', async () => {
   const server = await start({rateLimits: true});
-  for (let count = 0; count < 11; count++) {
-    await server.pair();
-  }
+  const joiners = await Promise.all(
+    Array.from({length: 30}, async () => ({
+      joiner: await server.signIn(),
+      duo: (await (await server.signIn()).post('/duos')).body,
+    })),
+  );
+  const joins = await Promise.all(
+    joiners.map(({joiner, duo}) => joiner.post('/duos/join', {code: duo.code})),
+  );
+  expect(joins.map(join => join.status)).toEqual(Array(30).fill(200));
+
   const {ana} = await server.pair();
   const answers = await Promise.all(
     Array.from({length: 300}, () => ana.say('hi')),

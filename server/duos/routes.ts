@@ -12,6 +12,7 @@ import type {Db} from '../db/database';
 import {transact} from '../db/transact';
 import type {Api} from '../http/api';
 import type {Limit} from '../http/rateLimits';
+import {turnsByKey} from '../http/turns';
 import {emit, updateDuo} from './change';
 import {duosOf, duoView, proOrRefuse, usersOf} from './duos';
 import {lockActiveDuo, lockMember} from './lock';
@@ -46,6 +47,8 @@ export const duoRoutes = (
   wrongCodes: Limit[],
 ): void => {
   const response = {200: duoSchema};
+  // Or right codes sent together from one address would spend its guesses before any was refunded.
+  const inAddressTurn = turnsByKey(1);
 
   api.post(
     '/duos',
@@ -59,22 +62,23 @@ export const duoRoutes = (
   api.post(
     '/duos/join',
     {schema: {summary: 'Join a duo by its code', body: joinSchema, response}},
-    async (request, reply) => {
-      // Spent first and refunded after, so that guesses sent all at once are counted too.
-      await Promise.all(wrongCodes.map(limit => limit.spend(request, reply)));
-      const refund = () =>
-        Promise.all(wrongCodes.map(limit => limit.refund(request)));
-      const duo = await transact(context, write =>
-        joinDuo(write, request.caller.userId, request.body.code),
-      ).catch(async error => {
-        if (!isWrongCode(error)) {
-          await refund();
-        }
-        throw error;
-      });
-      await refund();
-      return duoView(duo, context.clock.now());
-    },
+    (request, reply) =>
+      inAddressTurn(request.ip, async () => {
+        // Spent first and refunded after, so that guesses sent all at once are counted too.
+        await Promise.all(wrongCodes.map(limit => limit.spend(request, reply)));
+        const refund = () =>
+          Promise.all(wrongCodes.map(limit => limit.refund(request)));
+        const duo = await transact(context, write =>
+          joinDuo(write, request.caller.userId, request.body.code),
+        ).catch(async error => {
+          if (!isWrongCode(error)) {
+            await refund();
+          }
+          throw error;
+        });
+        await refund();
+        return duoView(duo, context.clock.now());
+      }),
   );
 
   api.post(
