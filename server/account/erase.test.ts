@@ -41,6 +41,36 @@ test("deleting an account leaves none of its photos or text, and the partner's o
   ).toMatchObject([{displayName: '', done: 1}, {done: 2}]);
 });
 
+test.each([
+  ['present', false],
+  ['former', true],
+])(
+  'a %s partner who catches up learns what a deletion erased',
+  async (_, leavesFirst) => {
+    const server = await start();
+    const {ana, ben, duo} = await server.pair();
+    const {body: anas} = await ana.logPhoto({caption: 'At the gym'});
+    const {body: bens} = await ben.logPhoto();
+    const {body: message} = await ana.say('Hello');
+    await ben.say('Hello yourself');
+    await ana.put(`/sessions/${bens.id}/reaction`, {emoji: '🔥'});
+    if (leavesFirst) {
+      await ana.post('/duos/leave');
+    }
+    const {cursor} = await ben.feed(`?duoId=${duo.id}`);
+
+    await ana.delete('/me');
+
+    expect(await ben.feed(`?duoId=${duo.id}&since=${cursor}`)).toMatchObject({
+      items: [
+        {id: bens.id, photoKey: bens.photoKey, reactions: []},
+        {id: anas.id, photoKey: null, caption: null},
+      ],
+      removed: [message.id],
+    });
+  },
+);
+
 test('the same Apple ID starts afresh after a deletion', async () => {
   const server = await start();
   const first = await server.signIn('ana', {displayName: 'Ana'});

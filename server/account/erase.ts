@@ -2,10 +2,11 @@ import {toIso} from '@workout-partner/domain';
 import type {AccountDeleted} from '@workout-partner/domain';
 import {endTokens} from '../auth/tokens';
 import type {Context} from '../context';
+import type {Db} from '../db/database';
 import {transact} from '../db/transact';
 import type {Write} from '../db/transact';
 import {duosOf} from '../duos/duos';
-import {lockMember} from '../duos/lock';
+import {lockDuo, lockMember} from '../duos/lock';
 import {dissolve} from '../duos/pairing';
 import {BLANK_PROFILE, updateUser} from './users';
 
@@ -19,6 +20,43 @@ const BARE_SESSION = {
   thumbHash: null,
 };
 const BARE_FORFEIT = {text: '(removed)'};
+
+/** Stamps what is about to be erased, so that a partner who catches up drops their copy. */
+const stampErasures = async (db: Db, userId: string): Promise<void> => {
+  await db
+    .updateTable('sessions')
+    .set(row => ({
+      version: row
+        .selectFrom('duos')
+        .select('duos.version')
+        .whereRef('duos.id', '=', 'sessions.duoId'),
+    }))
+    .where(row =>
+      row.or([
+        row('userId', '=', userId),
+        row(
+          'id',
+          'in',
+          db
+            .selectFrom('reactions')
+            .select('sessionId')
+            .where('userId', '=', userId),
+        ),
+      ]),
+    )
+    .execute();
+  await db
+    .insertInto('deletedItems')
+    .columns(['id', 'userId', 'duoId', 'version'])
+    .expression(
+      duosOf(db, userId)
+        .innerJoin('messages', 'messages.duoId', 'duos.id')
+        .select(['messages.id', 'userId', 'duoId', 'duos.version'])
+        .where('userId', '=', userId),
+    )
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+};
 
 const eraseContent = async (write: Write, userId: string): Promise<void> => {
   const {db} = write;
@@ -67,10 +105,19 @@ export const eraseAccount = async (
   userId: string,
 ): Promise<AccountDeleted> => {
   const refreshToken = await transact(context, async write => {
+    // Former duos change too. Two who delete at once lock the ones that they share in the same order.
+    const duos = await duosOf(write.db, userId)
+      .select('id')
+      .orderBy('id')
+      .execute();
+    for (const {id} of duos) {
+      await lockDuo(write, id);
+    }
     const {user, change} = await lockMember(write, userId);
     if (change) {
       await dissolve(change);
     }
+    await stampErasures(write.db, userId);
     await eraseContent(write, userId);
     await endTokens(write, userId, null);
     write.discardedPhotos.push(user.avatarKey);
