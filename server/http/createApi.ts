@@ -1,5 +1,5 @@
 import {MAX_JSON_BYTES, MINUTE_MS, Refusal} from '@workout-partner/domain';
-import fastify, {LogController} from 'fastify';
+import fastify, {LogController, errorCodes} from 'fastify';
 import type {FastifyError} from 'fastify';
 import {serializerCompiler} from 'fastify-type-provider-zod';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
@@ -56,6 +56,14 @@ export const createApi = ({logLevel, trustProxy}: HttpOptions): Api => {
     {parseAs: 'string'},
     (request, body, done) =>
       body === '' ? done(null) : parseJson(request, body, done),
+  );
+  // Others label a POST without a body as a form, or as text.
+  api.addContentTypeParser('*', ({headers}, _body, done) =>
+    done(
+      headers['content-length'] === '0'
+        ? null
+        : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE(),
+    ),
   );
 
   api.addHook('onResponse', (request, reply, done) => {

@@ -86,3 +86,25 @@ test('a POST labelled as JSON needs no body when the route takes none', async ()
   const ana = await (await start()).signIn();
   expect((await ana.post('/duos', '')).status).toBe(200);
 });
+
+test.each([
+  'application/json',
+  'application/x-www-form-urlencoded',
+  'text/plain',
+])('a POST without a body may be labelled %s', async type => {
+  const server = await start();
+  const {token} = await server.signIn();
+  const {body} = await server.request('POST', '/duos', {
+    token,
+    headers: {'content-type': type},
+  });
+  expect(body.status).toBe('waiting');
+});
+
+test('half an emoji is stored as it is answered, and a whole one is kept', async () => {
+  const server = await start();
+  const {ana} = await server.pair();
+  const {body} = await ana.say('💪\ud83d!');
+  expect(body.text).toBe('💪\ufffd!');
+  expect((await ana.feed()).items).toEqual([body]);
+});

@@ -19,6 +19,8 @@ export const textField = (kind: TextKind) =>
   z
     .string()
     .trim()
+    // Half an emoji has no UTF-8 form, and each database would garble it in its own way.
+    .overwrite(text => text.replace(/\p{Surrogate}/gu, '\ufffd'))
     .superRefine((text, context) => {
       const message = textProblem(kind, text);
       if (message) {
