@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {ServerFrame} from '@workout-partner/domain';
 import type {WebSocket} from 'ws';
 
@@ -17,6 +18,8 @@ export const SIGNED_OUT = 4401;
 const RECONNECT = 1012;
 const MAX_SOCKETS_PER_USER = 10;
 const MAX_UNSENT_BYTES = 512 * 1024;
+// Pinging thousands of sockets in one go would hold up every delivery.
+const PINGS_PER_TURN = 20;
 
 export type Hub = ReturnType<typeof createHub>;
 
@@ -77,15 +80,19 @@ export const createHub = () => {
     },
 
     /** Drops sockets that have been silent since the last call, and asks the rest for a sign of life. */
-    dropSilent: () =>
-      everyListener().forEach(listener => {
+    dropSilent: async () => {
+      for (const [index, listener] of everyListener().entries()) {
         if (listener.heard) {
           listener.heard = false;
           listener.socket.ping();
         } else {
           listener.socket.terminate();
         }
-      }),
+        if ((index + 1) % PINGS_PER_TURN === 0) {
+          await nextTurn();
+        }
+      }
+    },
 
     /** Makes every phone reconnect, and so catch up. */
     closeAll: () =>

@@ -64,11 +64,12 @@ test('a photo is a private file that the next process finds', async () => {
   expect(await (await openOnDisk()).read(key)).toEqual(photo);
 });
 
-test('a photo just saved is read from memory', async () => {
+test('a photo just saved is read from memory, once', async () => {
   const store = await openOnDisk();
   const key = await store.save(photo);
   rmSync(photoFilesIn(folder.path)[0]);
   expect(await store.read(key)).toEqual(photo);
+  expect(await store.read(key)).toBeNull();
 });
 
 test('saves under way together share syncs of their folder', async () => {

@@ -33,7 +33,7 @@ const KEY = /^[0-9a-f]{35}$/;
 const SAVES_PER_SHARD = 500;
 const KEYS_PER_BATCH = 500;
 
-// The partner asks for a photo moments after it is saved.
+// The partner asks for a photo once, moments after it is saved.
 const RECENT = {maxSize: 32 * 1024 * 1024, ttl: 60_000};
 
 // With O_DSYNC the write is its own sync, which spares a trip to the thread pool.
@@ -123,7 +123,9 @@ export const openPhotoStore = async (dir: string): Promise<PhotoStore> => {
       if (!KEY.test(key)) {
         return null;
       }
-      return recent.get(key) ?? readFile(pathOf(key)).catch(nullIfAbsent);
+      const jpeg = recent.get(key);
+      recent.delete(key);
+      return jpeg ?? readFile(pathOf(key)).catch(nullIfAbsent);
     },
 
     async remove(keys) {
