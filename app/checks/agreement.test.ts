@@ -1,5 +1,6 @@
-import {readdirSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
 import {basename, dirname, join, relative} from 'node:path';
+import {PRODUCT_IDS} from '@workout-partner/domain';
 import {pushPayloadSchema} from '@workout-partner/domain/wire';
 import {LOOPBACK, portFlag} from '../../server/commands/flags';
 import {name as rootComponent} from '../app.json';
@@ -80,6 +81,23 @@ describe('the app', () => {
     expect(read('../index.ts')).toMatch(
       new RegExp(`app\\.json|'${rootComponent}'`),
     );
+  });
+
+  it('tells React Native of light and dark under the names that it listens for', () => {
+    const constants = readFileSync(
+      join(
+        dirname(require.resolve('react-native/package.json')),
+        'React/Base/RCTConstants.m',
+      ),
+      'utf8',
+    );
+    const names = captures(
+      constants,
+      /RCTUserInterfaceStyleDidChange\w+ =\s*@"(\w+)"/g,
+    );
+    expect(
+      captures(read('WorkoutPartner/SceneDelegate.swift'), /"(\w+)"/g),
+    ).toEqual(names);
   });
 
   it('has a value for every setting that Swift reads, under the names in the spec', () => {
@@ -202,4 +220,42 @@ describe('the widget', () => {
       });
     },
   );
+});
+
+describe('docs/ios.md', () => {
+  const guide = read('../../docs/ios.md');
+  const firstColumn = captures(guide, /^\| (`.+?) +\|/gm).join();
+
+  it('explains every setting that a publisher fills in', () => {
+    const filledIn = captures(
+      read('Settings.xcconfig'),
+      /^(?!APP_GROUP)([A-Z_]+)/gm,
+    );
+    expect(distinct(captures(firstColumn, /`([A-Z_]+)`/g))).toEqual(
+      distinct(filledIn),
+    );
+  });
+
+  it('lists every native module', () => {
+    expect(captures(firstColumn, /`(Native\w+)`/g)).toEqual(
+      filesIn(['../src/services/native'], /\/Native\w+\.ts$/).map(file =>
+        basename(file, '.ts'),
+      ),
+    );
+  });
+
+  it('names the products that the app and the server know', () => {
+    expect(distinct(captures(guide, /`(pro\.\w+)`/g))).toEqual(
+      distinct(Object.values(PRODUCT_IDS)),
+    );
+  });
+
+  it('names the routes on which the server hears from Apple', () => {
+    const routes = filesIn(['../../server'], /\/routes\.ts$/)
+      .map(read)
+      .join();
+    expect(distinct(captures(guide, /`(\/apple\/[\w-]+)`/g))).toEqual(
+      distinct(captures(routes, /'(\/apple\/[\w-]+)'/g)),
+    );
+  });
 });
