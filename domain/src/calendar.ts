@@ -73,8 +73,16 @@ export const isIsoWeek = (text: string): boolean =>
   /^[12]\d{3}-W\d{2}$/.test(text) && weekOf(mondayOf(text)) === text;
 
 /** When a zone's clocks show `hour` o'clock on `day`, or the first moment after if they skip it. */
-export const instantOf = (day: Day, zone: string, hour = 0): Instant =>
-  moment.tz(`${day}T${String(hour).padStart(2, '0')}:00`, zone).valueOf();
+export const instantOf = (day: Day, zone: string, hour = 0): Instant => {
+  // As numbers: moment is many times slower to parse text.
+  const date = new Date(day);
+  return moment
+    .tz(
+      [date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), hour],
+      zone,
+    )
+    .valueOf();
+};
 
 /** Formats with moment's tokens and its own zone data, so that Hermes and Node agree. */
 export const formatInstant = (

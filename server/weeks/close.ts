@@ -9,6 +9,7 @@ import {
 import type {IsoWeek} from '@workout-partner/domain';
 import {updateUser} from '../account/users';
 import {prepared} from '../db/prepared';
+import type {Tables} from '../db/tables';
 import {emit, updateDuo} from '../duos/change';
 import type {DuoChange} from '../duos/change';
 import {usersOf} from '../duos/duos';
@@ -27,6 +28,22 @@ const outcomesIn = prepared((db, span: Span) =>
     'cameraMode',
     'validatedBy',
   ]),
+);
+
+const insertWeek = prepared((db, row: Tables['weeks']) =>
+  db.insertInto('weeks').values(row),
+);
+
+const insertResult = prepared((db, row: Tables['weekResults']) =>
+  db.insertInto('weekResults').values(row),
+);
+
+const saveDone = prepared(
+  (db, {done, ...key}: Omit<Tables['weekResults'], 'goal' | 'forfeitDone'>) =>
+    db
+      .updateTable('weekResults')
+      .set({done})
+      .where(row => row.and(key)),
 );
 
 /** Derives a closed week's results, the streak and its trophies from its sessions. Harmless to repeat. */
@@ -51,11 +68,12 @@ const deriveResults = async (
   );
   await updateDuo(change, streak);
   for (const result of results) {
-    await db
-      .updateTable('weekResults')
-      .set({done: result.done})
-      .where(row => row.and({duoId: duo.id, isoWeek, userId: result.userId}))
-      .execute();
+    await saveDone.run(db, {
+      duoId: duo.id,
+      isoWeek,
+      userId: result.userId,
+      done: result.done,
+    });
     if (!result.deletedAt) {
       await award(
         change,
@@ -88,29 +106,23 @@ export const closeWeek = async (
     await forfeitsWith(db, duo.id, 'agreed'),
     isoWeek,
   );
-  await db
-    .insertInto('weeks')
-    .values({
+  await insertWeek.run(db, {
+    duoId: duo.id,
+    isoWeek,
+    forfeitId: forfeit?.id ?? null,
+    streakBefore: duo.streakWeeks,
+    bestBefore: duo.bestStreak,
+  });
+  for (const user of users) {
+    await insertResult.run(db, {
       duoId: duo.id,
       isoWeek,
-      forfeitId: forfeit?.id,
-      streakBefore: duo.streakWeeks,
-      bestBefore: duo.bestStreak,
-    })
-    .execute();
-  await db
-    .insertInto('weekResults')
-    .values(
-      users.map(user => ({
-        duoId: duo.id,
-        isoWeek,
-        userId: user.id,
-        goal: user.weeklyGoal,
-        done: 0,
-        forfeitDone: 0,
-      })),
-    )
-    .execute();
+      userId: user.id,
+      goal: user.weeklyGoal,
+      done: 0,
+      forfeitDone: 0,
+    });
+  }
   for (const {id, weeklyGoal: goal, pendingGoal} of users.filter(
     user => user.pendingGoal !== null,
   )) {

@@ -1,19 +1,35 @@
 import {Refusal} from '@workout-partner/domain';
 import type {IsoWeek} from '@workout-partner/domain';
 import type {Db} from '../db/database';
+import {prepared} from '../db/prepared';
 
-export const readClosedWeek = (db: Db, duoId: string, isoWeek: IsoWeek) =>
+interface WeekKey {
+  duoId: string;
+  isoWeek: IsoWeek;
+}
+
+const weekByKey = prepared((db, {duoId, isoWeek}: WeekKey) =>
   db
     .selectFrom('weeks')
     .leftJoin('forfeits', 'forfeits.id', 'weeks.forfeitId')
     .select(['streakBefore', 'bestBefore', 'forfeitId', 'text as forfeitText'])
     .where('weeks.duoId', '=', duoId)
-    .where('isoWeek', '=', isoWeek)
-    .executeTakeFirstOrThrow(
-      () => new Refusal('not_found', 'That week has no summary'),
-    );
+    .where('isoWeek', '=', isoWeek),
+);
 
-export const resultsOf = (db: Db, duoId: string, isoWeek: IsoWeek) =>
+export const readClosedWeek = async (
+  db: Db,
+  duoId: string,
+  isoWeek: IsoWeek,
+) => {
+  const week = await weekByKey.first(db, {duoId, isoWeek});
+  if (!week) {
+    throw new Refusal('not_found', 'That week has no summary');
+  }
+  return week;
+};
+
+const resultsByKey = prepared((db, {duoId, isoWeek}: WeekKey) =>
   db
     .selectFrom('weekResults')
     .innerJoin('users', 'users.id', 'weekResults.userId')
@@ -26,5 +42,8 @@ export const resultsOf = (db: Db, duoId: string, isoWeek: IsoWeek) =>
       'forfeitDone',
     ])
     .where('weekResults.duoId', '=', duoId)
-    .where('isoWeek', '=', isoWeek)
-    .execute();
+    .where('isoWeek', '=', isoWeek),
+);
+
+export const resultsOf = (db: Db, duoId: string, isoWeek: IsoWeek) =>
+  resultsByKey.all(db, {duoId, isoWeek});
