@@ -23,13 +23,16 @@ test('days to go never fall below none', () => {
 
 test('the outbox is counted by kind, and a refusal is told before the rest', () => {
   const items = [{type: 'message'}, {type: 'session'}, {type: 'session'}];
-  expect(outboxWording([], true)).toBeNull();
-  expect(outboxWording(items, true).title).toBe(
+  expect(outboxWording({items: [], stuck: []}, true)).toBeNull();
+  expect(outboxWording({items, stuck: []}, true).title).toBe(
     '2 sessions, 1 message waiting',
   );
   expect(
     outboxWording(
-      [...items, {type: 'session', refusal: 'This duo has ended'}],
+      {
+        items: [...items, {type: 'session', refusal: 'This duo has ended'}],
+        stuck: [],
+      },
       false,
     ),
   ).toEqual({
@@ -37,4 +40,12 @@ test('the outbox is counted by kind, and a refusal is told before the rest', () 
     title: '1 session not sent',
     detail: 'This duo has ended',
   });
+});
+
+test('an item that has spent its retries is not said to be sending', () => {
+  const items = [{id: 'a', type: 'session'}];
+  expect(outboxWording({items, stuck: []}, false).detail).toBe('Sending now');
+  expect(outboxWording({items, stuck: ['a']}, false).detail).toBe(
+    'Saved here, and we will keep trying',
+  );
 });

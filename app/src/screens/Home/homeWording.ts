@@ -43,7 +43,7 @@ const UNSENT_KINDS = ['session', 'message', 'reaction', 'deletion'] as const;
 
 /** What is waiting in the outbox, or null when nothing is. What was refused comes first. */
 export const outboxWording = (
-  items: readonly OutboxItem[],
+  {items, stuck}: {items: readonly OutboxItem[]; stuck: readonly string[]},
   offline: boolean,
 ) => {
   const refused = items.filter(item => item.refusal);
@@ -57,7 +57,9 @@ export const outboxWording = (
   }
   const waiting = offline
     ? 'Saved here until you are back online'
-    : 'Sending now';
+    : stuck.length > 0
+      ? 'Saved here, and we will keep trying'
+      : 'Sending now';
   return {
     refused: refused.length > 0,
     title: `${counts} ${refused.length > 0 ? 'not sent' : 'waiting'}`,

@@ -7,7 +7,6 @@ import {
 import {useConnection} from '../../hooks/useConnection';
 import {useHome} from '../../hooks/useHome';
 import {useNow} from '../../hooks/useNow';
-import {useOutbox} from '../../hooks/useOutbox';
 import {useAppSelector} from '../../hooks/useStore';
 import {useNudgeMutation} from '../../services/duos.api';
 import {errorMessage} from '../../services/errors';
@@ -21,7 +20,7 @@ import {useHomeOffers} from './useHomeOffers';
 export const useHomeScreen = () => {
   const {home, me, partner, pro, refresh} = useHome();
   const {offline} = useConnection();
-  const {items} = useOutbox();
+  const outbox = useAppSelector(state => state.outbox);
   const rows = useAppSelector(selectFeedRows);
   const now = useNow();
   const [sendNudge, nudging] = useNudgeMutation();
@@ -43,7 +42,7 @@ export const useHomeScreen = () => {
     refresh,
     today: dayAt(now, timezone),
     daysLeft: daysLeft(now, timezone),
-    unsent: outboxWording(items, offline),
+    unsent: outboxWording(outbox, offline),
     toValidate: rows.filter(
       (row): row is SessionRow =>
         row.type === 'session' && canValidate(row, me.id),
