@@ -1,7 +1,9 @@
 import {Card, IconButton, PillButton, Screen, Txt} from '../../components';
 import {useConnection} from '../../hooks/useConnection';
 import type {ScreenProps} from '../../utils/routes';
+import {EndedDuoCard} from './EndedDuoCard';
 import {JoinCard} from './JoinCard';
+import {UnsentRows} from './UnsentRows';
 import {useDuoSetup} from './useDuoSetup';
 import {WaitingCard} from './WaitingCard';
 
@@ -32,6 +34,7 @@ export const DuoSetupScreen = ({navigation}: ScreenProps<'DuoSetup'>) => {
         />
       ) : (
         <>
+          <EndedDuoCard />
           <Card title="It takes two">
             <Txt colour="muted">
               Start a duo and get a code to send to your partner.
@@ -46,6 +49,7 @@ export const DuoSetupScreen = ({navigation}: ScreenProps<'DuoSetup'>) => {
           <JoinCard {...setup.join} />
         </>
       )}
+      <UnsentRows />
     </Screen>
   );
 };

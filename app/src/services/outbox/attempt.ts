@@ -15,6 +15,8 @@ export type Attempt = (
 ) => Promise<'done' | 'failed' | 'unreachable'>;
 
 const PHOTO_MISSING = 'The photo is no longer on this phone';
+// Not the server's "This duo has ended": the item may be shown in a later duo's feed.
+const DUO_ENDED = 'The duo that it was for has ended';
 
 export const createAttempt = (
   {ports, dispatch, request, getState}: UserScope,
@@ -78,7 +80,7 @@ export const createAttempt = (
     ) {
       queue.finish(item);
     } else if (queue.holds(item)) {
-      refuse(item, error.message);
+      refuse(item, error.code === 'duo_ended' ? DUO_ENDED : error.message);
     }
     return 'done';
   };

@@ -235,7 +235,7 @@ describe('an item that cannot be sent', () => {
     expect(captions(app.sent('log'))).toEqual(['first', 'second']);
     expect(app.rows()[0].pending).toEqual({
       state: 'refused',
-      problem: 'This duo has ended',
+      problem: 'The duo that it was for has ended',
     });
     expect(app.phone.files.size).toBe(1);
   });
