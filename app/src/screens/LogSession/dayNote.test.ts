@@ -4,6 +4,7 @@ const WEDNESDAY_NOON = Date.parse('2027-01-06T12:00:00Z');
 const note = (changes: Partial<Parameters<typeof dayNote>[0]>) =>
   dayNote({
     duo: {timezone: 'Europe/London', activatedAt: '2026-12-01T00:00:00Z'},
+    openedAt: WEDNESDAY_NOON,
     loggedAt: WEDNESDAY_NOON,
     now: changes.loggedAt ?? WEDNESDAY_NOON,
     when: 'today',
@@ -32,6 +33,12 @@ test("a phone on another date is told the duo's day", () => {
 test('a photo from before midnight keeps its day', () => {
   expect(note({now: Date.parse('2027-01-07T00:01:00Z')})?.text).toMatch(
     /before midnight.*Wednesday/,
+  );
+});
+
+test('a session begun before midnight and logged after it is told its new day', () => {
+  expect(note({loggedAt: Date.parse('2027-01-07T00:01:00Z')})?.text).toBe(
+    'Midnight has passed, so this counts for Thursday.',
   );
 });
 

@@ -13,6 +13,8 @@ import type {
 
 interface Logging {
   duo: DuoCalendar;
+  /** When the screen opened. */
+  openedAt: Instant;
   loggedAt: Instant;
   now: Instant;
   when: SessionWhen;
@@ -24,6 +26,7 @@ interface Logging {
 /** What the member could not guess about the day that a session will count for. */
 export const dayNote = ({
   duo,
+  openedAt,
   loggedAt,
   now,
   when,
@@ -39,8 +42,10 @@ export const dayNote = ({
   const sentences = [
     dayAt(loggedAt, duo.timezone) !== today
       ? `The photo was taken before midnight, so this counts for ${weekday}.`
-      : dayAt(now, phoneZone) !== today &&
-        `This counts for ${weekday}, in your duo's time zone.`,
+      : dayAt(now, phoneZone) !== today
+        ? `This counts for ${weekday}, in your duo's time zone.`
+        : dayAt(openedAt, duo.timezone) !== today &&
+          `Midnight has passed, so this counts for ${weekday}.`,
     countedDays.includes(day) &&
       `${weekday} already counts, so this one is an extra.`,
   ].filter(Boolean);

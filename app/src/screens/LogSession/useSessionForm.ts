@@ -27,6 +27,7 @@ export const useSessionForm = (shot: Shot | null) => {
   const recentSports = useAppSelector(state => state.preferences.recentSports);
   const [sports, setSports] = useState(() => sportsInOrder(recentSports));
   const [zone] = useState(phoneZone);
+  const [openedAt] = useState(now);
   const [sent, setSent] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   // State comes too late for two taps in one frame.
@@ -65,6 +66,7 @@ export const useSessionForm = (shot: Shot | null) => {
   const note = duo?.activatedAt
     ? dayNote({
         duo: {timezone: duo.timezone, activatedAt: duo.activatedAt},
+        openedAt,
         loggedAt: shot?.takenAt ?? now,
         now: Math.max(now, shot?.takenAt ?? now),
         when: form.values.when,
