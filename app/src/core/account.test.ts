@@ -234,3 +234,12 @@ describe('push', () => {
     expect(phone.opened).toEqual([['Feed', {sessionId: 'tapped'}], ['Home']]);
   });
 });
+
+test('a refused token says that unsent items wait for the next sign-in', async () => {
+  const app = await signedInPhone({log: refuse('unauthorized')});
+  await app.log();
+  expect(status(app)).toBe('signedOut');
+  expect(app.phone.toasts).toEqual([
+    'You were signed out. Sign in again to send what is waiting',
+  ]);
+});

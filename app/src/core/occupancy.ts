@@ -56,6 +56,15 @@ export const createOccupancy = (
     await vacating;
   };
 
+  const onTokenRefused = () => {
+    if (store.getState().outbox.items.some(item => !item.refusal)) {
+      ports.showToast(
+        'You were signed out. Sign in again to send what is waiting',
+      );
+    }
+    return vacate();
+  };
+
   const moveIn = (credentials: Credentials, suggestedName: string | null) => {
     const {userId} = credentials;
     const cachedFor = store.getState().userId;
@@ -63,7 +72,12 @@ export const createOccupancy = (
       clearOutsideTheApp().forEach(step => step.catch(report));
     }
     store.dispatch(signedIn({userId, suggestedName}));
-    const {scope, end} = openUserScope(ports, store, credentials, vacate);
+    const {scope, end} = openUserScope(
+      ports,
+      store,
+      credentials,
+      onTokenRefused,
+    );
     occupant = {credentials, services: createUserServices(scope), end};
     occupant.services.start();
     sweepPhotos(ports, filesInUse).catch(report);
