@@ -130,7 +130,7 @@ test('a session is judged when it was logged', async () => {
 
   await server.moveClock('2027-01-09T10:00:00Z');
   expect(
-    (await ana.logPhoto({loggedAt: '2027-01-06T20:00:00+01:00'})).body.day,
+    (await ana.logPhoto({loggedAt: '2027-01-06T20:00+01:00'})).body.day,
   ).toBe('2027-01-06');
   expect((await ana.logPhoto({when: 'yesterday'})).body.day).toBe('2027-01-08');
   expect(

@@ -10,10 +10,13 @@ export const isoWeekField = z
   .string()
   .refine(isIsoWeek, 'must be an ISO week such as 2027-W01');
 
-export const instantField = z.iso.datetime({
-  offset: true,
-  error: 'must be an ISO 8601 time with its offset',
-});
+export const instantField = z.union(
+  [
+    z.iso.datetime({offset: true}),
+    z.iso.datetime({offset: true, precision: z.TimePrecision.Minute}),
+  ],
+  'must be an ISO 8601 time with its offset',
+);
 
 export const textField = (kind: TextKind) =>
   z
