@@ -1,7 +1,9 @@
 import {once} from 'node:events';
 import type {Readable} from 'node:stream';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {MAX_JSON_BYTES, PHOTO, Refusal} from '@workout-partner/domain';
 import type {FastifyError, FastifyRequest} from 'fastify';
+import pLimit from 'p-limit';
 import type {Context} from '../context';
 import {turnsByKey} from '../http/turns';
 import {cleanPhoto} from './clean';
@@ -28,13 +30,24 @@ export interface StoredPhoto {
 }
 
 // What a phone sends is always small.
+const SMALL_BYTES = 2 ** 20;
 const withinMemory = uploadMemory({
-  smallBytes: 2 ** 20,
+  smallBytes: SMALL_BYTES,
   sharedBytes: 64 * 2 ** 20,
   atOnce: 4,
 });
 // Room for the attempts that a phone gave up on, which stay open here until they time out.
 const inUsersTurn = turnsByKey(16);
+
+const oneAtATime = pLimit(1);
+
+/** Large uploads share one read in each turn of the event loop, so that a burst of them cannot fill it. */
+const paced =
+  (hold: Hold): Hold =>
+  async bytes => {
+    await oneAtATime(() => nextTurn());
+    await hold(bytes);
+  };
 
 const readFile = async (file: Readable, hold: Hold): Promise<Buffer> => {
   const chunks: Buffer[] = [];
@@ -102,7 +115,11 @@ export const receiveUpload = <Result>(
     throw new Refusal('photo_too_large');
   }
   return inUsersTurn(request.caller.userId, () =>
-    withinMemory(async hold => handle(await readUpload(request, hold))),
+    withinMemory(async hold =>
+      handle(
+        await readUpload(request, declared > SMALL_BYTES ? paced(hold) : hold),
+      ),
+    ),
   );
 };
 
