@@ -7,10 +7,16 @@ const DOWNLOAD_DEADLINE_MS = 30_000;
 
 const folder = createStore(`${previewPhone}:photos`, 'files');
 const addresses = new Map<string, string>();
+const blobs = new Map<string, Blob>();
+
+/** At once for a stored photo, where fetching its address would wait for the screen to be drawn. */
+export const blobAt = async (address: string): Promise<Blob> =>
+  blobs.get(address) ?? (await fetch(address)).blob();
 
 const addressOf = (name: string, blob: Blob) => {
   const address = addresses.get(name) ?? URL.createObjectURL(blob);
   addresses.set(name, address);
+  blobs.set(address, blob);
   return address;
 };
 
@@ -47,7 +53,9 @@ export const photoFiles: PhotoFiles = {
   },
 
   async remove(name) {
-    URL.revokeObjectURL(addresses.get(name) ?? '');
+    const address = addresses.get(name) ?? '';
+    URL.revokeObjectURL(address);
+    blobs.delete(address);
     addresses.delete(name);
     await del(name, folder);
   },

@@ -1,2 +1,3 @@
-export const transportFile = async (uri: string): Promise<Blob> =>
-  (await fetch(uri)).blob();
+import {blobAt} from './photoFiles.web';
+
+export const transportFile = blobAt;

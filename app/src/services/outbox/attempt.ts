@@ -21,7 +21,7 @@ const DUO_ENDED = 'The duo that it was for has ended';
 export const createAttempt = (
   {ports, dispatch, request, getState}: UserScope,
   queue: Queue,
-  photos: Pick<PhotoCache, 'locate' | 'evict'>,
+  photos: Pick<PhotoCache, 'read' | 'locate' | 'evict'>,
   refresh: () => void,
 ): Attempt => {
   const refuse = (item: OutboxItem, reason: string) => {
@@ -56,8 +56,17 @@ export const createAttempt = (
     }
   };
 
+  const tried = new WeakSet<OutboxItem>();
+
+  // Asking the disk would put the upload behind the drawing of its own card, so only a retry asks.
+  const findPhoto = async (item: OutboxItem) => {
+    const known = tried.has(item) ? null : photos.read(item.id).uri;
+    tried.add(item);
+    return known ?? photos.locate(item.id);
+  };
+
   return async (item, signal) => {
-    const outgoing = await requestFor(item, photos.locate);
+    const outgoing = await requestFor(item, () => findPhoto(item));
     if (!queue.holds(item)) {
       return 'done';
     }

@@ -10,7 +10,7 @@ import type {OutboxItem} from './outbox.types';
 /** The one request that delivers an item, safe to repeat. Null when its photo is gone from the phone. */
 export const requestFor = async (
   item: OutboxItem,
-  locatePhoto: (sessionId: string) => Promise<string | null>,
+  locatePhoto: () => Promise<string | null>,
 ): Promise<HttpRequest | null> => {
   const {id} = item;
   switch (item.type) {
@@ -43,7 +43,7 @@ export const requestFor = async (
         cameraMode: photo.cameraMode,
         thumbHash: photo.thumbHash,
       };
-      const uri = await locatePhoto(id);
+      const uri = await locatePhoto();
       return uri === null
         ? null
         : {
