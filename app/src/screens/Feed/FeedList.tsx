@@ -15,16 +15,23 @@ import {usePalette} from '../../utils/theme';
 import {FeedEnd} from './FeedEnd';
 import type {Paging} from './FeedEnd';
 import {MessageBubble} from './MessageBubble';
+import {createRowLayouts} from './rowLayouts';
+import type {RowLayouts} from './rowLayouts';
 import type {Scene} from './scene';
 import {SessionCard} from './SessionCard';
 
 interface RowProps {
   row: FeedRow;
   scene: Scene;
+  layouts: RowLayouts;
 }
 
-const Row = memo(({row, scene}: RowProps) => (
-  <View style={styles.row}>
+const Row = memo(({row, scene, layouts}: RowProps) => (
+  <View
+    style={styles.row}
+    onLayout={({nativeEvent}) =>
+      layouts.measured(row.id, nativeEvent.layout.height)
+    }>
     {row.type === 'session' ? (
       <SessionCard session={row} scene={scene} />
     ) : (
@@ -64,6 +71,7 @@ export const FeedList = ({
   const palette = usePalette();
   const {paddingTop, paddingBottom} = useScreenPadding();
   const [refreshing, setRefreshing] = useState(false);
+  const [layouts] = useState(createRowLayouts);
 
   const refresh = async () => {
     setRefreshing(true);
@@ -72,8 +80,10 @@ export const FeedList = ({
   };
 
   const renderItem = useCallback(
-    ({item}: {item: FeedRow}) => <Row row={item} scene={scene} />,
-    [scene],
+    ({item}: {item: FeedRow}) => (
+      <Row row={item} scene={scene} layouts={layouts} />
+    ),
+    [scene, layouts],
   );
 
   return (
@@ -81,6 +91,9 @@ export const FeedList = ({
       testID="feed"
       data={rows}
       renderItem={renderItem}
+      getItemLayout={(data, index) =>
+        layouts.layoutOf(data ?? [], index, paddingTop)
+      }
       initialNumToRender={4}
       windowSize={5}
       onEndReached={() =>

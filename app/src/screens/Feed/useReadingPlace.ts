@@ -35,7 +35,6 @@ export const useReadingPlace = (rows: readonly FeedRow[]) => {
     () => (seen ? withoutArrivals(rows, seen) : rows),
     [rows, seen],
   );
-  const unmeasured = useRef(false);
 
   const onScroll = ({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) => {
     if (nativeEvent.contentOffset.y <= TOP_ZONE) {
@@ -58,35 +57,25 @@ export const useReadingPlace = (rows: readonly FeedRow[]) => {
     [showNewest],
   );
 
-  // A row can be reached only once it is measured, so the list is walked down to it.
-  const onScrollToIndexFailed = ({
-    highestMeasuredFrameIndex,
-  }: {
-    highestMeasuredFrameIndex: number;
-  }) => {
-    list.current?.scrollToIndex({
-      index: highestMeasuredFrameIndex,
-      animated: false,
-    });
-    unmeasured.current = true;
-  };
-
   const targetIndex = target ? shown.findIndex(({id}) => id === target.id) : -1;
   useEffect(() => {
     if (!target) {
       return;
     }
+    // The rows around it are measured only once they are drawn, so the jump is repeated until they stay put.
+    let aimedAt: number | undefined;
     const step = setInterval(() => {
-      unmeasured.current = false;
-      if (targetIndex > 0) {
-        list.current?.scrollToIndex({
-          index: targetIndex,
-          viewOffset: paddingTop,
+      const {data, getItemLayout} = list.current?.props ?? {};
+      const offset =
+        targetIndex > 0 ? getItemLayout?.(data, targetIndex).offset : undefined;
+      if (offset === undefined || offset === aimedAt) {
+        setTarget(null);
+      } else {
+        aimedAt = offset;
+        list.current?.scrollToOffset({
+          offset: offset - paddingTop,
           animated: false,
         });
-      }
-      if (!unmeasured.current) {
-        setTarget(null);
       }
     }, MEASURE_MS);
     return () => clearInterval(step);
@@ -102,7 +91,6 @@ export const useReadingPlace = (rows: readonly FeedRow[]) => {
       ref: list,
       rows: shown,
       onScroll,
-      onScrollToIndexFailed,
       scrollEventThrottle: 16,
     },
   };
