@@ -1,5 +1,4 @@
 import type {Duo} from '@workout-partner/domain';
-import sharp from 'sharp';
 import {createAccount, expect, pairAccounts, test} from './support';
 import type {Phone} from './support';
 
@@ -146,17 +145,7 @@ test('onboarding needs a name, keeps the goal within 1 to 7, and loses nothing w
   await alex.tap('Fewer days');
   await alex.tap('Fewer days');
   await expect(alex.button('Fewer days')).toBeDisabled();
-  const chooser = alex.page.waitForEvent('filechooser');
-  await alex.tap('Add a photo');
-  const buffer = await sharp({
-    create: {width: 80, height: 80, channels: 3, background: 'teal'},
-  })
-    .png()
-    .toBuffer();
-  await (
-    await chooser
-  ).setFiles({name: 'me.png', mimeType: 'image/png', buffer});
-  await expect(alex.button('Change photo')).toBeVisible();
+  await alex.pickAvatar();
   await alex.tap('Continue');
 
   await alex.page.route('**/me', request => request.abort());

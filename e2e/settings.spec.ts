@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import {createAccount, expect, test} from './support';
 import type {Phone} from './support';
 import {agreeForfeit} from './support/training';
@@ -15,17 +14,7 @@ test('a new name and photo reach the partner at once, and a new goal from next w
   const {alex, sam} = await openDuo();
   await openTile(alex, 'Profile');
 
-  const chooser = alex.page.waitForEvent('filechooser');
-  await alex.tap('Add a photo');
-  const buffer = await sharp({
-    create: {width: 90, height: 60, channels: 3, background: 'teal'},
-  })
-    .png()
-    .toBuffer();
-  await (
-    await chooser
-  ).setFiles({name: 'me.png', mimeType: 'image/png', buffer});
-  await expect(alex.button('Change photo')).toBeVisible();
+  await alex.pickAvatar();
 
   await alex.field('Name').fill('  ');
   await expect(alex.text('Name is required')).toBeVisible();

@@ -1,3 +1,4 @@
+import './services/camera/testing/mockNitro';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppRegistry, AppState} from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
@@ -5,17 +6,6 @@ import * as answers from './core/testing/answers';
 import {disk} from './services/camera/testing/fakeImages';
 import {installIosModules} from './testing/iosModules';
 
-// The sources, which Metro bundles: the libraries' built files cannot find their own view configurations.
-jest.mock('react-native-nitro-image', () =>
-  jest.requireActual('react-native-nitro-image/src'),
-);
-jest.mock('react-native-vision-camera', () =>
-  jest.requireActual('react-native-vision-camera/src'),
-);
-jest.mock(
-  'react-native-nitro-modules',
-  () => require('./services/camera/testing/fakeNitro').nitroModules,
-);
 jest.mock('react-native-maps', () => 'MapView');
 
 const SHOWN = {

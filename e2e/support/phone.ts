@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import type {Page} from '@playwright/test';
+import sharp from 'sharp';
 
 /** One phone's screen, as its user sees it: screens left beneath the top one are not matched. */
 export class Phone {
@@ -42,6 +43,20 @@ export class Phone {
 
   signIn() {
     return this.tap(/Sign in with Apple/);
+  }
+
+  async pickAvatar() {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap('Add a photo');
+    const buffer = await sharp({
+      create: {width: 90, height: 60, channels: 3, background: 'teal'},
+    })
+      .png()
+      .toBuffer();
+    await (
+      await chooser
+    ).setFiles({name: 'me.png', mimeType: 'image/png', buffer});
+    await expect(this.button('Change photo')).toBeVisible();
   }
 
   /** Leaves Forfeit Setup, which opens by itself for a new duo, for Home. */

@@ -1,3 +1,4 @@
+import './testing/mockNitro';
 import {act, render, screen} from '@testing-library/react-native';
 import {check} from 'react-native-permissions';
 import {cameraAccess} from './cameraAccess';
@@ -8,17 +9,6 @@ import {useCapture} from './useCapture';
 import {usePreparedPhoto} from './usePreparedPhoto';
 import {Viewfinder} from './Viewfinder';
 
-// The sources, which Metro bundles: the libraries' built files cannot find their own view configurations.
-jest.mock('react-native-nitro-image', () =>
-  jest.requireActual('react-native-nitro-image/src'),
-);
-jest.mock('react-native-vision-camera', () =>
-  jest.requireActual('react-native-vision-camera/src'),
-);
-jest.mock(
-  'react-native-nitro-modules',
-  () => require('./testing/fakeNitro').nitroModules,
-);
 jest.mock(
   '@dr.pogodin/react-native-fs',
   () => require('./testing/fakeImages').fileSystem,
